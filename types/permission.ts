@@ -45,6 +45,8 @@ export interface RiskAssessment {
   level: RiskLevel;
   /** Permissions with a weight above 0, highest weight first. */
   topPermissions: string[];
+  /** Every area with a requested permission, including those with a weight of 0. */
+  requestedAreas: PermissionArea[];
   /** Areas with points above 0, highest first. */
   areaScores: AreaScore[];
   /** The area that raised `level` to MEDIUM when the score alone is LOW. */
@@ -67,3 +69,23 @@ export type GrantState = 'GRANTED' | 'DENIED' | 'UNKNOWN';
 
 /** A kind is absent when the app neither holds nor requests it. */
 export type SpecialAccessStates = Partial<Record<SpecialAccessKind, GrantState>>;
+
+export type PermissionChangeDetail =
+  | {
+      kind: 'PERMISSIONS_ADDED';
+      addedPermissions: string[];
+      /** Areas in which the app requested nothing before. */
+      addedAreas: PermissionArea[];
+      previousLevel: RiskLevel;
+      level: RiskLevel;
+    }
+  | { kind: 'SPECIAL_ACCESS_GAINED'; gainedKinds: SpecialAccessKind[] }
+  | { kind: 'HIGH_RISK_APP_INSTALLED' };
+
+export interface PermissionChange {
+  packageName: string;
+  label: string;
+  /** ISO 8601 time of the scan that found the change. */
+  detectedAt: string;
+  detail: PermissionChangeDetail;
+}

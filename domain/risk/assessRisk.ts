@@ -1,0 +1,57 @@
+import { getAreaPermissions } from '@/domain/permissions/permissionTable';
+import {
+  PERMISSION_AREAS,
+  type AreaScore,
+  type PermissionArea,
+  type RiskAssessment,
+  type RiskLevel,
+} from '@/types/permission';
+
+export const MINIMUM_SCORES = { LOW: 1, MEDIUM: 4, HIGH: 9 } as const;
+
+const LEVEL_RAISING_AREAS = ['SMS', 'CALL_LOG'] as const;
+
+// All permissions of an area share one weight. Iterating in this fixed order makes the result
+// independent of the order of the requested permissions.
+const AREAS_BY_WEIGHT = PERMISSION_AREAS.map((area) => {
+  const permissions = getAreaPermissions(area);
+  return {
+    area,
+    weight: Math.max(...permissions.map(({ weight }) => weight)),
+    permissionNames: permissions.map(({ name }) => name),
+  };
+}).sort((first, second) => second.weight - first.weight);
+
+function getLevelForScore(score: number): RiskLevel {
+  if (score >= MINIMUM_SCORES.HIGH) return 'HIGH';
+  if (score >= MINIMUM_SCORES.MEDIUM) return 'MEDIUM';
+  if (score >= MINIMUM_SCORES.LOW) return 'LOW';
+  return 'NONE';
+}
+
+export function assessRisk(packageName: string, requestedPermissions: string[]): RiskAssessment {
+  const requestedNames = new Set(requestedPermissions);
+  const isRequested = (name: string) => requestedNames.has(name);
+  const requestedAreas: PermissionArea[] = [];
+  const areaScores: AreaScore[] = [];
+  const topPermissions: string[] = [];
+  let score = 0;
+
+  for (const { area, weight, permissionNames } of AREAS_BY_WEIGHT) {
+    const matchedNames = permissionNames.filter(isRequested);
+    if (matchedNames.length === 0) continue;
+    requestedAreas.push(area);
+    if (weight === 0) continue;
+    const points = weight * matchedNames.length;
+    score += points;
+    areaScores.push({ area, points });
+    topPermissions.push(...matchedNames);
+  }
+  areaScores.sort((first, second) => second.points - first.points);
+
+  const scoreLevel = getLevelForScore(score);
+  const raisingArea = LEVEL_RAISING_AREAS.find((area) => requestedAreas.includes(area));
+  const levelRaisedBy = scoreLevel === 'LOW' && raisingArea ? raisingArea : null;
+  const level = levelRaisedBy ? 'MEDIUM' : scoreLevel;
+  return { packageName, score, level, topPermissions, requestedAreas, areaScores, levelRaisedBy };
+}
