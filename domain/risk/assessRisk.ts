@@ -31,21 +31,22 @@ function getLevelForScore(score: number): RiskLevel {
 
 export function assessRisk(packageName: string, requestedPermissions: string[]): RiskAssessment {
   const requestedNames = new Set(requestedPermissions);
-  const isRequested = (name: string) => requestedNames.has(name);
   const requestedAreas: PermissionArea[] = [];
   const areaScores: AreaScore[] = [];
   const topPermissions: string[] = [];
   let score = 0;
 
   for (const { area, weight, permissionNames } of AREAS_BY_WEIGHT) {
-    const matchedNames = permissionNames.filter(isRequested);
-    if (matchedNames.length === 0) continue;
-    requestedAreas.push(area);
-    if (weight === 0) continue;
-    const points = weight * matchedNames.length;
+    let matchCount = 0;
+    for (const name of permissionNames) {
+      if (!requestedNames.has(name)) continue;
+      matchCount += 1;
+      if (weight > 0) topPermissions.push(name);
+    }
+    const points = weight * matchCount;
+    if (matchCount > 0) requestedAreas.push(area);
+    if (points > 0) areaScores.push({ area, points });
     score += points;
-    areaScores.push({ area, points });
-    topPermissions.push(...matchedNames);
   }
   areaScores.sort((first, second) => second.points - first.points);
 
