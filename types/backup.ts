@@ -34,6 +34,10 @@ export interface BackupRecord {
   isImported: boolean;
   /** When the files last matched their checksums. */
   verifiedAt: string | null;
+  /** From the manifest. Empty when unknown. */
+  signerDigests: string[];
+  /** Names, sizes and modification times at the last sync. Null makes sync read the files. */
+  fingerprint: string | null;
 }
 
 /**

@@ -1,16 +1,18 @@
 import type { IconSource } from './app';
 import type { ErrorCode } from './errors';
 
-export type JobKind =
-  | 'BACKUP'
-  | 'UNINSTALL'
-  | 'SAVE_THEN_UNINSTALL'
-  | 'DELETE'
-  | 'RESTORE'
-  | 'ROLLBACK'
-  | 'VERIFY'
-  | 'IMPORT'
-  | 'SHARE';
+export const JOB_KINDS = [
+  'BACKUP',
+  'UNINSTALL',
+  'SAVE_THEN_UNINSTALL',
+  'DELETE',
+  'RESTORE',
+  'ROLLBACK',
+  'VERIFY',
+  'IMPORT',
+  'SHARE',
+] as const;
+export type JobKind = (typeof JOB_KINDS)[number];
 
 export type SkipReason =
   /** The job was cancelled before this item started. */

@@ -1,0 +1,76 @@
+import { MAX_BATCH_ITEM_COUNT } from '@/config/limits';
+import { getErrorCode } from '@/domain/appError';
+import type { BatchJob, JobItem, JobItemResult } from '@/types/job';
+
+import type { JobContext, JobPlan } from '../jobContext';
+
+const CANCELLED_RESULT: JobItemResult = { status: 'SKIPPED', reason: 'CANCELLED' };
+
+/** No method rejects. */
+export interface JobObserver {
+  /** `job.completedCount` is the index of the item that runs next. */
+  onItemStart(job: BatchJob): Promise<void>;
+  onBatchEnd(): Promise<void>;
+}
+
+/** False when the user declines to run more than one batch. */
+export async function confirmBatchCount(context: JobContext, itemCount: number): Promise<boolean> {
+  const batchCount = Math.ceil(itemCount / MAX_BATCH_ITEM_COUNT);
+  if (batchCount <= 1) return true;
+  return (await context.requestPrompt('BATCH_LIMIT', { itemCount, batchCount })) !== null;
+}
+
+async function runItem(context: JobContext, plan: JobPlan, item: JobItem): Promise<JobItemResult> {
+  try {
+    const result = await plan.runItem(item);
+    // Cancel dismisses the open prompt, which the item cannot tell from the user declining it.
+    const isDeclined = result.status === 'SKIPPED' && result.reason === 'DECLINED';
+    return isDeclined && context.isCancelRequested() ? CANCELLED_RESULT : result;
+  } catch (error) {
+    return { status: 'FAILED', errorCode: getErrorCode(error) };
+  }
+}
+
+async function reviewItem(plan: JobPlan, item: JobItem): Promise<JobItem> {
+  const result = await plan.reviewItem?.(item).catch(() => null);
+  return { ...item, result: result ?? item.result ?? CANCELLED_RESULT };
+}
+
+/** Runs the items in order and returns the ended job, in which every item has a result. */
+export async function runBatchJob(
+  context: JobContext,
+  plan: JobPlan,
+  observer: JobObserver,
+): Promise<BatchJob> {
+  const id = context.createUuid();
+  const items = [...plan.items];
+  let completedCount = 0;
+
+  function createJob(state: BatchJob['state']): BatchJob {
+    return {
+      id,
+      kind: plan.kind,
+      items: [...items],
+      completedCount,
+      failedItems: items.filter((item) => item.result?.status === 'FAILED'),
+      state,
+      isCancelRequested: context.isCancelRequested(),
+    };
+  }
+
+  for (const item of plan.items) {
+    if (completedCount > 0 && completedCount % MAX_BATCH_ITEM_COUNT === 0) {
+      await observer.onBatchEnd();
+    }
+    if (context.isCancelRequested()) break;
+    await observer.onItemStart(createJob('RUNNING'));
+    items[completedCount] = { ...item, result: await runItem(context, plan, item) };
+    completedCount++;
+  }
+
+  for (const [index, item] of items.entries()) items[index] = await reviewItem(plan, item);
+  const hasCancelledItem = items.some(
+    ({ result }) => result?.status === 'SKIPPED' && result.reason === 'CANCELLED',
+  );
+  return createJob(hasCancelledItem ? 'CANCELLED' : 'FINISHED');
+}

@@ -1,0 +1,66 @@
+import { AppError } from '@/domain/appError';
+import { getFileName } from '@/domain/backup/paths';
+import { getRestoreWarnings, type RestoreFacts } from '@/domain/backup/restoreWarnings';
+import { assessRisk } from '@/domain/risk/assessRisk';
+import type { ApkInfo } from '@/types/gateway';
+import type { RestoreWarning } from '@/types/prompt';
+
+import type { VerifiedBackup } from '../backup/verifyBackup';
+import type { JobContext } from '../jobContext';
+
+export interface InspectedBackup extends VerifiedBackup {
+  apkInfo: ApkInfo;
+}
+
+/** Reads the base APK, whose content decides what is installed. Rejects with APK_UNREADABLE. */
+export async function inspectBackup(
+  { packageGateway, deviceInfo }: JobContext,
+  backup: VerifiedBackup,
+): Promise<InspectedBackup> {
+  const { basePath, manifest } = backup;
+  const apkInfo = await packageGateway.readApkInfo(basePath, { includesSigners: true });
+  if (apkInfo) return { ...backup, apkInfo };
+
+  // Android cannot parse an APK whose minimum SDK is above its own, so only the manifest tells.
+  if (manifest && manifest.minSdkVersion > deviceInfo.sdkVersion) {
+    const unknownFacts = { requestedPermissions: [], requiresSplits: false, nativeAbis: [] };
+    return { ...backup, apkInfo: { ...manifest, ...unknownFacts } };
+  }
+  throw new AppError('APK_UNREADABLE', `Android cannot parse ${basePath}.`);
+}
+
+export function getBackupWarnings(
+  context: JobContext,
+  { record, apkInfo, splitPaths }: InspectedBackup,
+  deviceState: Pick<RestoreFacts, 'installedApp' | 'freeSpaceBytes'>,
+): RestoreWarning[] {
+  const facts = {
+    ...deviceState,
+    apkInfo,
+    splitFileNames: splitPaths.map(getFileName),
+    isBaseOnly: record.isBaseOnly,
+    sizeBytes: record.fileSizeBytes,
+  };
+  return getRestoreWarnings(facts, context.deviceInfo);
+}
+
+/** Rejects with the first reason why Android would refuse `backup` once the app is removed. */
+export function assertInstallable(
+  context: JobContext,
+  backup: InspectedBackup,
+  freeSpaceBytes: number,
+): void {
+  const [warning] = getBackupWarnings(context, backup, { installedApp: null, freeSpaceBytes });
+  if (warning) throw new AppError(warning, `Backup ${backup.record.stem} is not installable.`);
+}
+
+/** False when the user declines an imported backup after seeing its risk. */
+export async function confirmImportedRisk(
+  context: JobContext,
+  { record, apkInfo }: InspectedBackup,
+): Promise<boolean> {
+  // The permissions of an APK that Android cannot parse are unknown, and it cannot be installed.
+  if (!record.isImported || apkInfo.minSdkVersion > context.deviceInfo.sdkVersion) return true;
+  const risk = assessRisk(apkInfo.packageName, apkInfo.requestedPermissions);
+  return (await context.requestPrompt('IMPORTED_APP_RISK', { label: record.label, risk })) !== null;
+}

@@ -1,0 +1,80 @@
+import { AppError, getErrorCode } from '@/domain/appError';
+import type { InstalledApp } from '@/types/app';
+
+import { assertBackupUnchanged } from '../backup/verifyBackup';
+import type { JobContext } from '../jobContext';
+import type { InspectedBackup } from './inspectBackup';
+
+/** Explains the block and opens the unknown-sources page. Rejects with INSTALL_BLOCKED. */
+export type RequestInstallAccess = () => Promise<void>;
+
+/** The returned function asks once per job, so a batch does not repeat a declined request. */
+export function createInstallAccessRequester(context: JobContext): RequestInstallAccess {
+  const { packageGateway } = context;
+  let hasAsked = false;
+  return async () => {
+    const isConfirmed = !hasAsked && (await context.requestPrompt('INSTALL_ACCESS', null));
+    hasAsked = true;
+    if (isConfirmed) {
+      await packageGateway.openSettingsPage({ kind: 'UNKNOWN_SOURCES' });
+      await context.refreshAccess();
+      if ((await packageGateway.getAccessStatus()).canInstallPackages) return;
+    }
+    throw new AppError('INSTALL_BLOCKED', 'This app is not allowed to request installs.');
+  };
+}
+
+async function runInstaller(context: JobContext, backup: InspectedBackup): Promise<void> {
+  const { packageGateway } = context;
+  const { basePath, splitPaths } = backup;
+  // Android ignores a confirmation dialog that is started from the background.
+  await context.systemUi.waitForForeground();
+  await assertBackupUnchanged(context, backup);
+  if (context.isCancelRequested()) throw new AppError('INSTALL_CANCELLED', 'Job was cancelled.');
+
+  context.reportProgress('WAITING_FOR_INSTALLER');
+  try {
+    await packageGateway.installApk(basePath, splitPaths);
+  } catch (error) {
+    if (getErrorCode(error) !== 'INSTALL_SESSION_REJECTED') throw error;
+    if (splitPaths.length > 0) {
+      const message = `The intent installer takes 1 APK, received ${splitPaths.length + 1}.`;
+      throw new AppError('SPLIT_INSTALL_UNSUPPORTED', message, { cause: error });
+    }
+    await packageGateway.installApkWithIntent(basePath);
+  }
+}
+
+/** A session that was abandoned or timed out can have been committed by the user already. */
+async function wasInstalledDespite(
+  error: unknown,
+  { packageGateway }: JobContext,
+  { apkInfo }: InspectedBackup,
+  previousApp: InstalledApp | null,
+): Promise<boolean> {
+  const errorCode = getErrorCode(error);
+  if (errorCode !== 'INSTALL_CANCELLED' && errorCode !== 'INSTALL_TIMEOUT') return false;
+  const app = await packageGateway.getApp(apkInfo.packageName);
+  return app?.versionCode === apkInfo.versionCode && app.updatedAt !== previousApp?.updatedAt;
+}
+
+/** Installs `backup` and refreshes its package. Rejects with INSTALL_CANCELLED when declined. */
+export async function installBackup(
+  context: JobContext,
+  backup: InspectedBackup,
+  requestInstallAccess: RequestInstallAccess,
+): Promise<void> {
+  const { packageName } = backup.apkInfo;
+  const previousApp = await context.packageGateway.getApp(packageName);
+  try {
+    await runInstaller(context, backup).catch(async (error: unknown) => {
+      if (getErrorCode(error) !== 'INSTALL_BLOCKED') throw error;
+      await requestInstallAccess();
+      await runInstaller(context, backup);
+    });
+  } catch (error) {
+    if (!(await wasInstalledDespite(error, context, backup, previousApp))) throw error;
+  }
+  context.setUninstalledHere(packageName, false);
+  await context.refreshPackage(packageName);
+}

@@ -1,0 +1,152 @@
+import { AppError } from '@/domain/appError';
+import { canUninstallApp, getAppIconSource } from '@/domain/apps/appFacts';
+import { getAppsWithoutCurrentBackup, isCurrentBackup } from '@/domain/backup/currentBackups';
+import { groupByPackageName, isRestorableBackup } from '@/domain/backup/records';
+import { isTargetSdkTooOld } from '@/domain/backup/restoreWarnings';
+import { createAppJobItem } from '@/domain/jobs/jobItems';
+import type { InstalledApp } from '@/types/app';
+import type { BackupRecord } from '@/types/backup';
+import type { JobItemResult } from '@/types/job';
+import type { PromptAnswer, PromptDetails } from '@/types/prompt';
+import { sumBy } from '@/utils/sumBy';
+
+import { assertBackupUnchanged } from '../backup/verifyBackup';
+import type { JobContext, JobPlan } from '../jobContext';
+import { assertAppUnchanged, loadAppSnapshot } from '../jobs/installedApp';
+import { checkFreeSpace, prepareBackupStorage } from '../jobs/preconditions';
+import { ensureMatchingBackup } from './ensureMatchingBackup';
+import { assertUninstallable, requestUninstall } from './uninstallApp';
+
+/** An app that passed every check before its system prompt. */
+interface PreparedUninstall {
+  /** The backup that reinstalls it. */
+  stem: string | undefined;
+  assertStillSafe?: () => Promise<void>;
+}
+
+async function prepareSafeUninstall(
+  context: JobContext,
+  packageName: string,
+): Promise<PreparedUninstall> {
+  const snapshot = await loadAppSnapshot(context.packageGateway, packageName);
+  await assertUninstallable(context, snapshot.app);
+  const backup = await ensureMatchingBackup(context, snapshot);
+  return {
+    stem: backup.record.stem,
+    async assertStillSafe() {
+      await assertBackupUnchanged(context, backup);
+      await assertAppUnchanged(context.packageGateway, snapshot);
+    },
+  };
+}
+
+/** Null when the app is no longer installed. */
+async function preparePlainUninstall(
+  context: JobContext,
+  packageName: string,
+  backups: BackupRecord[],
+): Promise<PreparedUninstall | null> {
+  const app = await context.packageGateway.getApp(packageName);
+  if (!app) return null;
+  await assertUninstallable(context, app);
+  const backup =
+    backups.find((record) => isCurrentBackup(record, app)) ?? backups.find(isRestorableBackup);
+  return { stem: backup?.stem };
+}
+
+function createUninstallPlan(
+  context: JobContext,
+  packageNames: string[],
+  kind: PromptAnswer<'UNINSTALL_CONFIRMATION'>,
+): JobPlan {
+  const { appsByPackageName } = context.getCatalog();
+  const backupsByPackageName = groupByPackageName(context.backupIndex.getRecords());
+  const preparedByPackageName = new Map<string, PreparedUninstall>();
+
+  async function completeRemoval(packageName: string): Promise<JobItemResult> {
+    context.setUninstalledHere(packageName, true);
+    await context.refreshPackage(packageName);
+    return { status: 'SUCCEEDED', stem: preparedByPackageName.get(packageName)?.stem };
+  }
+
+  return {
+    kind,
+    items: packageNames.map((name) => createAppJobItem(name, appsByPackageName.get(name))),
+    async runItem({ id }) {
+      const prepared =
+        kind === 'SAVE_THEN_UNINSTALL'
+          ? await prepareSafeUninstall(context, id)
+          : await preparePlainUninstall(context, id, backupsByPackageName.get(id) ?? []);
+      if (!prepared) return completeRemoval(id);
+      preparedByPackageName.set(id, prepared);
+      const outcome = await requestUninstall(context, id, prepared.assertStillSafe);
+      return outcome === 'removed'
+        ? completeRemoval(id)
+        : { status: 'SKIPPED', reason: 'DECLINED' };
+    },
+    // Some uninstallers return before the package is gone.
+    async reviewItem({ id, result }) {
+      if (result?.status === 'SUCCEEDED' || !preparedByPackageName.has(id)) return null;
+      return (await context.packageGateway.getApp(id)) ? null : completeRemoval(id);
+    },
+    planRetry: planUninstall,
+  };
+}
+
+function getConfirmationDetails(
+  apps: InstalledApp[],
+  records: BackupRecord[],
+  sdkVersion: number,
+): PromptDetails<'UNINSTALL_CONFIRMATION'> {
+  const unsavedApps = new Set(getAppsWithoutCurrentBackup(apps, records));
+  const isRefused = (app: InstalledApp) => isTargetSdkTooOld(app.targetSdkVersion, sdkVersion);
+  // A new backup uses the APK size again, and an app that cannot be reinstalled is kept.
+  const freeingApps = apps.filter((app) => !unsavedApps.has(app) && !isRefused(app));
+  return {
+    apps: apps.map((app) => ({
+      packageName: app.packageName,
+      label: app.label,
+      iconSource: getAppIconSource(app),
+      hasCurrentBackup: !unsavedApps.has(app),
+      restoreWarning: isRefused(app) ? 'INSTALL_TARGET_SDK_TOO_OLD' : null,
+    })),
+    freedBytes: sumBy(apps, (app) => app.sizeBytes),
+    freedBytesAfterSaving: sumBy(freeingApps, (app) => app.sizeBytes),
+  };
+}
+
+/** Each removal makes room for the next backup, so the job is blocked only if no app fits. */
+function getSmallestSaveBytes(apps: InstalledApp[], records: BackupRecord[]): number {
+  const unsavedApps = getAppsWithoutCurrentBackup(apps, records);
+  if (unsavedApps.length < apps.length) return 0;
+  return Math.min(...unsavedApps.map((app) => app.sizeBytes));
+}
+
+export async function planUninstall(
+  context: JobContext,
+  packageNames: string[],
+): Promise<JobPlan | null> {
+  const { backupIndex, deviceInfo } = context;
+  const { appsByPackageName } = context.getCatalog();
+  const installedApps = packageNames.flatMap((name) => appsByPackageName.get(name) ?? []);
+  const apps = installedApps.filter((app) => canUninstallApp(app, deviceInfo.ownPackageName));
+  if (apps.length === 0) {
+    const errorCode = installedApps.length > 0 ? 'UNINSTALL_FORBIDDEN' : 'PACKAGE_NOT_FOUND';
+    throw new AppError(errorCode, `No removable app among ${packageNames.join(', ')}.`);
+  }
+
+  // Uninstalling needs no storage access, but without a sync no backup is known to exist.
+  const records = await context.syncBackups().then(
+    () => backupIndex.getRecords(),
+    () => [],
+  );
+  const details = getConfirmationDetails(apps, records, deviceInfo.sdkVersion);
+  const kind = await context.requestPrompt('UNINSTALL_CONFIRMATION', details);
+  if (kind === null) return null;
+  if (kind === 'SAVE_THEN_UNINSTALL') {
+    if (!(await prepareBackupStorage(context))) return null;
+    const saveBytes = getSmallestSaveBytes(apps, backupIndex.getRecords());
+    if (!(await checkFreeSpace(context, saveBytes))) return null;
+  }
+  return createUninstallPlan(context, packageNames, kind);
+}

@@ -1,0 +1,79 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createBackupEntries } from '@/domain/backup/entries';
+import { getStemKey } from '@/domain/backup/paths';
+import type { BackupEntry, BackupRecord, LeftoverBackup } from '@/types/backup';
+import type { ErrorCode } from '@/types/errors';
+
+import type { AppStore } from './appStore';
+import type { BackupPersistence } from './backupPersistence';
+import type { SettingsStore } from './settingsStore';
+
+export interface BackupStoreState {
+  records: BackupRecord[];
+  /** Apps in label order, and the backups of one app newest version first. */
+  entries: BackupEntry[];
+  leftovers: LeftoverBackup[];
+  /** Packages that this app uninstalled and has not reinstalled. */
+  uninstalledPackageNames: string[];
+  /** LOADING until the first sync has ended. DENIED and FAILED keep the records. */
+  syncStatus: 'LOADING' | 'READY' | 'DENIED' | 'FAILED';
+  errorCode: ErrorCode | null;
+  freeSpaceBytes: number | null;
+  /** Waits for a running job. Never rejects. */
+  syncBackups(): Promise<void>;
+  togglePin(stem: string): void;
+}
+
+interface BackupStoreDependencies {
+  persistence: BackupPersistence;
+  appStore: AppStore;
+  settingsStore: SettingsStore;
+  syncBackups(): Promise<void>;
+}
+
+export type BackupStore = ReturnType<typeof createBackupStore>;
+
+export function createBackupStore(dependencies: BackupStoreDependencies) {
+  const { persistence, appStore, settingsStore, syncBackups } = dependencies;
+  const { recordStore, choiceStore, setChoice } = persistence;
+
+  function deriveEntries() {
+    const { records } = recordStore.getState();
+    const entries = createBackupEntries(
+      records,
+      choiceStore.getState().pinnedStemKeys,
+      appStore.getState().catalog.appsByPackageName,
+      new Intl.Collator(settingsStore.getState().language ?? undefined),
+    );
+    return { records, entries };
+  }
+
+  const store = createStore<BackupStoreState>()(() => ({
+    ...deriveEntries(),
+    leftovers: [],
+    uninstalledPackageNames: choiceStore.getState().uninstalledPackageNames,
+    syncStatus: 'LOADING',
+    errorCode: null,
+    freeSpaceBytes: null,
+    syncBackups,
+    togglePin(stem) {
+      const isPinned = choiceStore.getState().pinnedStemKeys.includes(getStemKey(stem));
+      setChoice('pinnedStemKeys', getStemKey(stem), !isPinned);
+    },
+  }));
+
+  const updateEntries = () => store.setState(deriveEntries());
+  recordStore.subscribe(updateEntries);
+  choiceStore.subscribe(({ pinnedStemKeys, uninstalledPackageNames }, previous) => {
+    if (pinnedStemKeys !== previous.pinnedStemKeys) updateEntries();
+    else store.setState({ uninstalledPackageNames });
+  });
+  appStore.subscribe((state, previous) => {
+    if (state.catalog !== previous.catalog) updateEntries();
+  });
+  settingsStore.subscribe((state, previous) => {
+    if (state.language !== previous.language) updateEntries();
+  });
+  return store;
+}

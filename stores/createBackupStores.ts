@@ -1,0 +1,108 @@
+import { Mutex } from 'async-mutex';
+
+import { syncBackups } from '@/services/backup/syncBackups';
+import type { DeviceInfo } from '@/types/gateway';
+import type { ShowNotice } from '@/types/notice';
+import type { AppServices } from '@/types/services';
+
+import type { AccessStore } from './accessStore';
+import type { AppStore } from './appStore';
+import { createBackupIndex } from './backupIndex';
+import { loadBackupPersistence } from './backupPersistence';
+import { createBackupStore } from './backupStore';
+import { createJobActions } from './jobActions';
+import { createJobMarker } from './jobMarker';
+import { createJobRunner } from './jobRunner';
+import { createJobStore } from './jobStore';
+import { createPromptRequester, createPromptStore } from './promptStore';
+import type { SettingsStore } from './settingsStore';
+
+interface BackupStoresDependencies {
+  services: AppServices;
+  deviceInfo: DeviceInfo;
+  createUuid(): string;
+  showNotice: ShowNotice;
+  appStore: AppStore;
+  accessStore: AccessStore;
+  settingsStore: SettingsStore;
+}
+
+/** Hydrates the stores. The caller starts the first sync. */
+export async function createBackupStores(dependencies: BackupStoresDependencies) {
+  const { services, deviceInfo, createUuid, showNotice } = dependencies;
+  const { appStore, accessStore, settingsStore } = dependencies;
+  const { packageGateway, systemUi, keyValueStorage } = services;
+
+  const persistence = await loadBackupPersistence({ keyValueStorage, showNotice });
+  const backupStore = createBackupStore({
+    persistence,
+    appStore,
+    settingsStore,
+    syncBackups: requestSync,
+  });
+  const backupIndex = createBackupIndex(persistence, backupStore.setState);
+  const storageContext = { packageGateway, deviceInfo, createUuid, backupIndex };
+  // Sync, recovery and jobs all change the backup directory or the index.
+  const storageMutex = new Mutex();
+  let queuedSync: Promise<void> | null = null;
+
+  async function refreshFreeSpace() {
+    const freeSpaceBytes = await packageGateway.getFreeSpaceBytes().catch(() => null);
+    backupStore.setState({ freeSpaceBytes });
+  }
+
+  // A sync that has not started yet also serves later requests.
+  function requestSync(): Promise<void> {
+    return (queuedSync ??= storageMutex.runExclusive(async () => {
+      queuedSync = null;
+      // `syncStatus` reports a failure.
+      await syncBackups(storageContext).catch(() => undefined);
+      await refreshFreeSpace();
+    }));
+  }
+
+  accessStore.subscribe(({ status }, { status: previousStatus }) => {
+    if (previousStatus && previousStatus.hasStorageAccess !== status?.hasStorageAccess) {
+      void requestSync();
+    }
+  });
+
+  const jobStore = createJobStore();
+  const promptStore = createPromptStore();
+  const requestPrompt = createPromptRequester(promptStore);
+  const jobMarker = createJobMarker({ keyValueStorage, showNotice });
+  const jobRunner = createJobRunner({
+    jobStore,
+    promptStore,
+    jobMarker,
+    storageMutex,
+    refreshFreeSpace,
+    baseContext: {
+      ...storageContext,
+      systemUi,
+      showNotice,
+      requestPrompt,
+      getCatalog: () => appStore.getState().catalog,
+      refreshPackage: (packageName) => appStore.getState().refreshPackage(packageName),
+      refreshAccess: () => accessStore.getState().refreshAccess(),
+      shouldSaveSplitApks: () => settingsStore.getState().savesSplitApks,
+      recordWarningAcknowledgement() {
+        settingsStore.setState({ warningAcknowledgedAt: new Date().toISOString() });
+      },
+      setUninstalledHere(packageName, isUninstalled) {
+        persistence.setChoice('uninstalledPackageNames', packageName, isUninstalled);
+      },
+    },
+  });
+
+  /** Resolves when the user has closed the JOB_INTERRUPTED prompt, if there is one. */
+  async function reportInterruptedJob(): Promise<void> {
+    const details = await jobMarker.readMarker();
+    if (!details) return;
+    await jobMarker.removeMarker();
+    await requestPrompt('JOB_INTERRUPTED', details);
+  }
+
+  const jobActions = createJobActions(jobRunner);
+  return { backupStore, jobStore, promptStore, jobRunner, jobActions, reportInterruptedJob };
+}
