@@ -1,5 +1,7 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+
+const hermesLintConfig = require('./scripts/hermesLintConfig');
+const expoConfig = require('eslint-config-expo/flat');
 
 // A directory may import from its own layer and from later layers.
 const LAYERS = [
@@ -36,6 +38,7 @@ const importZones = [
 module.exports = defineConfig([
   globalIgnores(['android', 'build', '**/dist', '**/.expo', 'test-results', 'coverage']),
   expoConfig,
+  hermesLintConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
@@ -66,7 +69,14 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.ts', '**/*.tsx'],
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // Declaration merging, which types the navigation routes, needs an empty interface.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+    },
   },
   {
     files: ['**/*.js'],

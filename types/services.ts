@@ -1,4 +1,5 @@
 import type { PackageGateway, Unsubscribe } from './gateway';
+import type { ThemePreference } from './settings';
 
 export interface PickedDocument {
   uri: string;
@@ -15,6 +16,8 @@ export interface SystemUi {
   playLongPressHaptic(): void;
   setKeepAwake(isEnabled: boolean): void;
   hideSplashScreen(): void;
+  /** Applies the theme to native views, such as the navigation bar. */
+  setColorScheme(preference: ThemePreference): void;
   /** Calls `listener` each time the app returns to the foreground. */
   addForegroundListener(listener: () => void): Unsubscribe;
   /** Resolves at once when the app is in the foreground. */

@@ -1,0 +1,49 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { MIN_TOUCH_SIZE } from '@/config/theme';
+import { usePalette } from '@/providers/useAppTheme';
+
+import type { IconComponent } from './IconDisc';
+
+interface IconButtonProps {
+  icon: IconComponent;
+  accessibilityLabel: string;
+  onPress(): void;
+  color?: string;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function IconButton({
+  icon: Icon,
+  accessibilityLabel,
+  onPress,
+  color,
+  style,
+  testID,
+}: IconButtonProps) {
+  const palette = usePalette();
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      testID={testID}
+      style={[styles.button, style]}
+    >
+      <Icon size={22} color={color ?? palette.text} />
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore, useStores } from '@/providers/StoresProvider';
+
+import { ButtonRow } from './Button';
+import { Callout } from './Callout';
+
+/** Renders nothing while every app is visible. */
+export function VisibilityBanner() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { deviceActions } = useStores();
+  const isVisibilityLimited = useAppStore((state) => state.isVisibilityLimited);
+  if (!isVisibilityLimited) return null;
+  return (
+    <Callout
+      icon={EyeOff}
+      tone="warning"
+      title={t('visibility.title')}
+      message={t('visibility.message')}
+    >
+      <ButtonRow
+        buttons={[
+          {
+            label: t('common.aboutPermissions'),
+            variant: 'secondary',
+            onPress: () => navigation.navigate('AboutPermissions'),
+          },
+          { label: t('common.grant'), onPress: deviceActions.requestVisibilityAccess },
+        ]}
+      />
+    </Callout>
+  );
+}

@@ -1,0 +1,21 @@
+/** Android's version number for each API level. */
+export const ANDROID_RELEASES: Partial<Record<number, string>> = {
+  19: '4.4',
+  21: '5',
+  22: '5.1',
+  23: '6',
+  24: '7',
+  25: '7.1',
+  26: '8',
+  27: '8.1',
+  28: '9',
+  29: '10',
+  30: '11',
+  31: '12',
+  32: '12L',
+  33: '13',
+  34: '14',
+  35: '15',
+  36: '16',
+  37: '17',
+};
