@@ -1,5 +1,7 @@
 // Values as Android reports them. The functions in domain/gateway/ derive the app's types.
 
+import type { ApkFile } from './gateway';
+
 export interface PackageFacts {
   packageName: string;
   label: string | null;
@@ -80,4 +82,34 @@ export interface AppOpResult extends AppOpQuery {
 export interface SpecialAccessFacts {
   privilegedPackages: PrivilegedPackages;
   appOpResults: AppOpResult[];
+}
+
+export interface PackageApkFacts {
+  base: ApkFile;
+  splits: ApkFile[] | null;
+  versionCode: number;
+  updatedAtMs: number;
+  signerDigests: string[];
+}
+
+export interface UsageFacts {
+  packageName: string;
+  /** Null or 0 when Android has no record. */
+  lastUsedAtMs: number | null;
+  dataBytes: number | null;
+}
+
+export interface AccessFacts {
+  hasStorageAccess: boolean;
+  canInstallPackages: boolean;
+  usageAppOpMode: number | null;
+  /** The grant flag of PACKAGE_USAGE_STATS. */
+  hasUsagePermission: boolean;
+}
+
+/** Exactly one of `sourcePath` and `text` is set. */
+export interface ZipEntryInput {
+  name: string;
+  sourcePath?: string;
+  text?: string;
 }

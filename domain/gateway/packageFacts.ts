@@ -1,7 +1,9 @@
-import type { InstalledApp } from '@/types/app';
+import type { AppUsage, InstalledApp } from '@/types/app';
 import type { ApkInfo } from '@/types/gateway';
-import type { ApkFacts, PackageFacts } from '@/types/nativeFacts';
+import type { ApkFacts, PackageFacts, UsageFacts } from '@/types/nativeFacts';
 import { sumBy } from '@/utils/sumBy';
+
+import { isPlaceholderDate } from '../apps/appFacts';
 
 export const FLAG_SYSTEM = 1;
 export const FLAG_UPDATED_SYSTEM_APP = 128;
@@ -53,5 +55,13 @@ export function toApkInfo(facts: ApkFacts): ApkInfo {
     ...facts,
     ...getDisplayText(facts),
     requestedPermissions: getUniqueNames(facts.requestedPermissions),
+  };
+}
+
+export function toAppUsage(facts: UsageFacts): AppUsage {
+  const lastUsedAt = new Date(facts.lastUsedAtMs ?? 0).toISOString();
+  return {
+    lastUsedAt: isPlaceholderDate(lastUsedAt) ? null : lastUsedAt,
+    dataBytes: facts.dataBytes,
   };
 }
