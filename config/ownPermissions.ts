@@ -18,7 +18,6 @@ export const OWN_PERMISSION_GROUPS = [
   { id: 'INSTALL', permissionNames: ['android.permission.REQUEST_INSTALL_PACKAGES'] },
   { id: 'UNINSTALL', permissionNames: ['android.permission.REQUEST_DELETE_PACKAGES'] },
   { id: 'USAGE', permissionNames: ['android.permission.PACKAGE_USAGE_STATS'] },
-  { id: 'VIBRATION', permissionNames: ['android.permission.VIBRATE'] },
 ] as const;
 
 export type OwnPermissionGroup = (typeof OWN_PERMISSION_GROUPS)[number];

@@ -45,6 +45,7 @@ const ITERATOR_HELPER_SELECTOR =
 
 const message = 'Hermes does not provide this API.';
 
+/** @type {import('eslint').Linter.Config} */
 module.exports = {
   files: ['**/*.ts', '**/*.tsx'],
   ignores: ['benchmarks/**', 'e2e/**', 'plugins/**', 'scripts/**', 'tests/**'],

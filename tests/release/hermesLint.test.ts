@@ -3,8 +3,7 @@ import { Linter } from 'eslint';
 import hermesLintConfig from '@/scripts/hermesLintConfig';
 
 function getErrors(code: string): Linter.LintMessage[] {
-  const rules = hermesLintConfig.rules as Linter.RulesRecord;
-  return new Linter({ configType: 'eslintrc' }).verify(code, { rules });
+  return new Linter().verify(code, { rules: hermesLintConfig.rules });
 }
 
 describe('Hermes lint rules', () => {
