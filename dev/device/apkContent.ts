@@ -27,7 +27,6 @@ function getManifest(app: FakeApp): ApkManifest {
     signer: app.signer,
     abi: app.abi,
     requiredSplitTypes: app.requiredSplitTypes,
-    iconName: app.iconName,
     buildId: app.buildId,
   };
 }

@@ -49,13 +49,19 @@ export function createFakeDevice(config: FakeDeviceConfig = {}) {
     sharedFiles: [],
     selectedDocuments: [],
     documentsByUri: new Map(),
-    uiState: { isKeepAwakeEnabled: false, isSplashScreenVisible: true, hapticCount: 0 },
+    uiState: {
+      isKeepAwakeEnabled: false,
+      isSplashScreenVisible: true,
+      hapticCount: 0,
+      colorScheme: 'SYSTEM',
+    },
     updateSettings(settingChanges) {
       Object.assign(settings, settingChanges);
       changes.emit();
     },
   };
   let current = startProcess();
+  let processId = 1;
 
   function startProcess() {
     const appProcess = createAppProcess(state.prompts);
@@ -90,18 +96,23 @@ export function createFakeDevice(config: FakeDeviceConfig = {}) {
     /** Sets what the document picker returns when it is confirmed. */
     selectDocuments(documents: FakeDocument[]): void {
       state.selectedDocuments = documents;
+      changes.emit();
     },
+    getSelectedDocuments: () => state.selectedDocuments,
     moveToBackground: () => current.appProcess.setHasUserLeft(true),
     moveToForeground: () => current.appProcess.setHasUserLeft(false),
+    getProcessId: () => processId,
     killProcess,
     /** Ends the current process and starts another on the same apps, files and storage. */
     restartProcess(): AppServices {
       killProcess();
       state.uiState.isSplashScreenVisible = true;
       current = startProcess();
+      processId += 1;
+      changes.emit();
       return current.services;
     },
-    /** Calls `listener` after each change to the apps, the files or the settings. */
+    /** Calls `listener` after each change to the apps, files, settings, selection or process. */
     subscribe: changes.subscribe,
     getSnapshot: (): DeviceSnapshot => ({
       appChanges: state.packages.getChanges(),

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '@/types/services';
+import type { ThemePreference } from '@/types/settings';
 
 import type { FaultInjector, GatewayCall } from './faults';
 import type { FileContent } from './fileContent';
@@ -12,6 +13,7 @@ export interface UiState {
   isKeepAwakeEnabled: boolean;
   isSplashScreenVisible: boolean;
   hapticCount: number;
+  colorScheme: ThemePreference;
 }
 
 /** Everything that outlives the app's process. */

@@ -24,8 +24,6 @@ export interface ApkManifest {
   /** The ABI of the native code, which a split app keeps in its ABI split. */
   abi: string | null;
   requiredSplitTypes: string[];
-  /** A key of icons.json. Null selects an icon from the package name. */
-  iconName: string | null;
   /** Distinguishes two builds that agree in every other field. */
   buildId: string;
 }
@@ -109,7 +107,6 @@ export function createFakeApp(spec: FakeAppSpec): FakeApp {
     targetSdkVersion: spec.targetSdkVersion ?? 35,
     signer: spec.signer ?? spec.packageName,
     abi: spec.abi ?? null,
-    iconName: spec.iconName ?? null,
     buildId: spec.buildId ?? '',
     baseApkFileName: spec.baseApkFileName ?? 'base.apk',
     specialAccess: spec.specialAccess ?? {},

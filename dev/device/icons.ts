@@ -1,11 +1,12 @@
 import { getTextDigest } from './digest';
-import type { ApkManifest } from './fakeApp';
 import iconData from './icons.json';
 
-const ICON_URIS: Record<string, string> = iconData;
-const ALL_ICON_URIS = Object.values(ICON_URIS);
+// PNG data URIs of the sample phone's apps, drawn from Lucide icons (ISC licence).
+const ICON_URIS = new Map(Object.entries(iconData));
+const ALL_ICON_URIS = [...ICON_URIS.values()];
 
-export function getIconUri({ iconName, packageName }: ApkManifest): string | null {
+/** A package that is not on the sample phone gets one of its icons, always the same one. */
+export function getIconUri(packageName: string): string | null {
   const index = parseInt(getTextDigest(packageName).slice(0, 8), 16) % ALL_ICON_URIS.length;
-  return (iconName ? ICON_URIS[iconName] : ALL_ICON_URIS[index]) ?? null;
+  return ICON_URIS.get(packageName) ?? ALL_ICON_URIS[index] ?? null;
 }

@@ -40,6 +40,9 @@ export function createFakeSystemUi(state: DeviceState, appProcess: AppProcess): 
     setKeepAwake(isEnabled) {
       state.uiState.isKeepAwakeEnabled = isEnabled;
     },
+    setColorScheme(preference) {
+      state.uiState.colorScheme = preference;
+    },
     hideSplashScreen() {
       state.uiState.isSplashScreenVisible = false;
     },

@@ -68,12 +68,12 @@ export const queryCalls: FakeCalls<Omit<PackageQueryGateway, 'addPackageChangeLi
 
   getAppIconUri({ packages }, packageName) {
     const app = packages.getVisibleApp(packageName);
-    return app && !app.hasFailingIcon ? getIconUri(app) : null;
+    return app && !app.hasFailingIcon ? getIconUri(packageName) : null;
   },
 
   getApkIconUri(context, path) {
     const apk = parseBaseApk(context, readContent(context, path));
-    return apk && getIconUri(apk.manifest);
+    return apk && getIconUri(apk.manifest.packageName);
   },
 
   readApkInfo(context, path, { includesSigners }) {
