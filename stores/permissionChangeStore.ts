@@ -66,6 +66,7 @@ export type PermissionChangeStore = ReturnType<typeof createPermissionChangeStor
 export function createPermissionChangeStore(
   dependencies: PersistenceDependencies,
   appStore: AppStore,
+  ownPackageName: string,
 ) {
   const store = createStore<PermissionChangeState>()(
     persist(
@@ -90,7 +91,7 @@ export function createPermissionChangeStore(
     if (status !== 'READY' || !store.persist.hasHydrated()) return;
     const previous = store.getState();
     const { snapshot, changes } = compareWithSnapshot(previous.snapshot, {
-      userApps: catalog.userApps,
+      userApps: catalog.userApps.filter((app) => app.packageName !== ownPackageName),
       isVisibilityLimited,
       scannedAt: new Date().toISOString(),
     });

@@ -24,3 +24,8 @@ export function getPermissionInfo(permissionName: string): PermissionInfo | unde
 export function getAreaPermissions(area: PermissionArea): PermissionInfo[] {
   return PERMISSIONS.filter((permission) => permission.area === area);
 }
+
+/** All permissions of an area share one weight. */
+export function getAreaWeight(area: PermissionArea): number {
+  return PERMISSIONS.find((permission) => permission.area === area)?.weight ?? 0;
+}

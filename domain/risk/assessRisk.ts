@@ -1,4 +1,4 @@
-import { getAreaPermissions } from '@/domain/permissions/permissionTable';
+import { getAreaPermissions, getAreaWeight } from '@/domain/permissions/permissionTable';
 import {
   PERMISSION_AREAS,
   type AreaScore,
@@ -11,16 +11,12 @@ export const MINIMUM_SCORES = { LOW: 1, MEDIUM: 4, HIGH: 9 } as const;
 
 const LEVEL_RAISING_AREAS = ['SMS', 'CALL_LOG'] as const;
 
-// All permissions of an area share one weight. Iterating in this fixed order makes the result
-// independent of the order of the requested permissions.
-const AREAS_BY_WEIGHT = PERMISSION_AREAS.map((area) => {
-  const permissions = getAreaPermissions(area);
-  return {
-    area,
-    weight: Math.max(...permissions.map(({ weight }) => weight)),
-    permissionNames: permissions.map(({ name }) => name),
-  };
-}).sort((first, second) => second.weight - first.weight);
+// Iterating in this fixed order makes the result independent of the order of the request.
+const AREAS_BY_WEIGHT = PERMISSION_AREAS.map((area) => ({
+  area,
+  weight: getAreaWeight(area),
+  permissionNames: getAreaPermissions(area).map(({ name }) => name),
+})).sort((first, second) => second.weight - first.weight);
 
 function getLevelForScore(score: number): RiskLevel {
   if (score >= MINIMUM_SCORES.HIGH) return 'HIGH';
