@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Callout } from '@/components/Callout';
+import { RowContent } from '@/components/list/RowContent';
+import { Sheet } from '@/components/overlay/Sheet';
+import { SPACING } from '@/config/theme';
+import { useFormatters } from '@/providers/useFormatters';
+import type { BackupEntry } from '@/types/backup';
+
+import { ActionRows } from './ActionRows';
+import { STATE_APPEARANCE } from './BackupStateBadge';
+import { useBackupActions } from './useBackupActions';
+import { useBackupRowContent } from './useBackupRowContent';
+
+interface BackupSheetProps {
+  backup: BackupEntry;
+  onDismiss(): void;
+}
+
+export function BackupSheet({ backup, onDismiss }: BackupSheetProps) {
+  const content = useBackupRowContent(backup);
+  const actions = useBackupActions(backup);
+  return (
+    <Sheet
+      title={backup.label}
+      header={<RowContent {...content} badge={undefined} />}
+      onDismiss={onDismiss}
+    >
+      <StateExplanation backup={backup} />
+      <ActionRows actions={actions} onDismiss={onDismiss} />
+    </Sheet>
+  );
+}
+
+function StateExplanation({ backup }: { backup: BackupEntry }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { state, verifiedAt } = backup;
+  const message =
+    state === 'DAMAGED' || state === 'UNREADABLE'
+      ? t(`errors.${backup.error ?? 'UNKNOWN'}`)
+      : t(`backups.explanation.${state}`);
+  return (
+    <View style={styles.explanation}>
+      <Callout {...STATE_APPEARANCE[state]} title={t(`backups.state.${state}`)} message={message} />
+      {verifiedAt && (
+        <AppText variant="caption" color="secondary">
+          {t('backups.partCount', { count: backup.splitApkCount + 1 })}
+          {' · '}
+          {t('backups.verifiedOn', { date: formatDate(verifiedAt) })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { gap: SPACING.sm, marginBottom: SPACING.sm },
+});

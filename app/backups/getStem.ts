@@ -1,0 +1,3 @@
+export function getStem(backup: { stem: string }): string {
+  return backup.stem;
+}
