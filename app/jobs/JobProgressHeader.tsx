@@ -1,0 +1,102 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+
+import { AppText } from '@/components/AppText';
+import { SPACING } from '@/config/theme';
+import { useJobStore } from '@/providers/StoresProvider';
+import { createStyleHook } from '@/providers/useAppTheme';
+import { useFormatters } from '@/providers/useFormatters';
+import type { BatchJob, JobItem } from '@/types/job';
+import { sumBy } from '@/utils/sumBy';
+
+const BAR_HEIGHT = 10;
+
+interface ByteRange {
+  /** The size of the items before the running one. */
+  offsetBytes: number;
+  totalBytes: number;
+}
+
+export function JobProgressHeader({ job, title }: { job: BatchJob; title: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { items, completedCount } = job;
+  const getSize = (item: JobItem) => item.sizeBytes;
+  const offsetBytes = sumBy(items.slice(0, completedCount), getSize);
+  const totalBytes = sumBy(items, getSize);
+  // A plain uninstall moves no bytes, and an imported file can have no known size.
+  const hasByteProgress = job.kind !== 'UNINSTALL' && totalBytes > 0;
+  const announcement = t('job.announcement', { title, label: items[completedCount]?.label });
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+
+  // Paper's Modal is a live region, so the parts that change with every chunk are aria-hidden.
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <AppText variant="title" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+        {hasByteProgress && <ByteCount offsetBytes={offsetBytes} totalBytes={totalBytes} />}
+      </View>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={items.length}
+        aria-valuenow={completedCount}
+      >
+        <View aria-hidden style={styles.barFrame}>
+          {hasByteProgress ? (
+            <ByteProgressBar offsetBytes={offsetBytes} totalBytes={totalBytes} />
+          ) : (
+            <ProgressBar progress={completedCount / items.length} style={styles.bar} />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Never decreases, although each step of an item counts its bytes from 0. */
+function useCompletedBytes(offsetBytes: number): number {
+  const reportedBytes = offsetBytes + useJobStore((state) => state.progress?.completedBytes ?? 0);
+  const [maxBytes, setMaxBytes] = useState(reportedBytes);
+  if (reportedBytes > maxBytes) setMaxBytes(reportedBytes);
+  return maxBytes;
+}
+
+function ByteCount({ offsetBytes, totalBytes }: ByteRange) {
+  const { t } = useTranslation();
+  const { formatSize } = useFormatters();
+  const styles = useStyles();
+  const completedBytes = useCompletedBytes(offsetBytes);
+  return (
+    <AppText aria-hidden variant="caption" color="secondary" style={styles.byteCount}>
+      {t('job.bytes', { completed: formatSize(completedBytes), total: formatSize(totalBytes) })}
+    </AppText>
+  );
+}
+
+function ByteProgressBar({ offsetBytes, totalBytes }: ByteRange) {
+  const styles = useStyles();
+  return <ProgressBar progress={useCompletedBytes(offsetBytes) / totalBytes} style={styles.bar} />;
+}
+
+const useStyles = createStyleHook((palette) => ({
+  header: { gap: SPACING.md },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  title: { flexShrink: 1 },
+  byteCount: { fontVariant: ['tabular-nums'] },
+  barFrame: { height: BAR_HEIGHT },
+  bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2, backgroundColor: palette.muted },
+}));

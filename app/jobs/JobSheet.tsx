@@ -1,0 +1,77 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useTranslation } from 'react-i18next';
+
+import type { ButtonProps } from '@/components/Button';
+import { Sheet } from '@/components/overlay/Sheet';
+import { summarizeJob } from '@/domain/jobs/summarizeJob';
+import { useJobStore, useStores } from '@/providers/StoresProvider';
+import type { BatchJob } from '@/types/job';
+
+import { JobProgressHeader } from './JobProgressHeader';
+import { JobSummaryHeader } from './JobSummaryHeader';
+import { JobSummaryItems } from './JobSummaryItems';
+import { getJobTitle } from './jobText';
+import { RunningJobItems } from './RunningJobItems';
+import { useIsAboutPermissionsOpen } from './useIsAboutPermissionsOpen';
+
+/** The progress of the running job, and then its summary. */
+export function JobSheet() {
+  const job = useJobStore((state) => state.job);
+  const isHidden = useIsAboutPermissionsOpen();
+  // The key keeps a new job out of a sheet that is already sliding away.
+  return job && !isHidden ? <JobSheetContent key={job.id} job={job} /> : null;
+}
+
+function JobSheetContent({ job }: { job: BatchJob }) {
+  const { t } = useTranslation();
+  const { jobActions } = useStores();
+  const title = getJobTitle(job, t);
+
+  // Both branches return a Sheet, so it stays mounted when the job ends.
+  if (job.state === 'RUNNING') {
+    const cancelButton: ButtonProps = {
+      label: t(job.isCancelRequested ? 'job.stopping' : 'common.cancel'),
+      variant: 'secondary',
+      isDisabled: job.isCancelRequested,
+      onPress: jobActions.cancelJob,
+    };
+    return (
+      <Sheet
+        testID="job-sheet"
+        title={title}
+        header={<JobProgressHeader job={job} title={title} />}
+        buttons={[cancelButton]}
+      >
+        <RunningJobItems job={job} />
+      </Sheet>
+    );
+  }
+
+  const { failedCount, reinstallStems } = summarizeJob(job);
+  const reinstallButton: ButtonProps = {
+    label: t('job.actions.reinstallAll'),
+    variant: 'secondary',
+    onPress: () => jobActions.restoreBackups(reinstallStems),
+  };
+  const retryButton: ButtonProps = {
+    label: t('job.actions.retryFailed'),
+    icon: RotateCw,
+    onPress: jobActions.retryFailedItems,
+  };
+  return (
+    <Sheet
+      testID="job-sheet"
+      title={title}
+      header={<JobSummaryHeader job={job} title={title} />}
+      isScrollable={false}
+      buttons={[
+        ...(failedCount > 0 ? [retryButton] : []),
+        ...(reinstallStems.length > 1 ? [reinstallButton] : []),
+      ]}
+      dismissLabel={t('common.done')}
+      onDismiss={jobActions.dismissJob}
+    >
+      <JobSummaryItems job={job} />
+    </Sheet>
+  );
+}

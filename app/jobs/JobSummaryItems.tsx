@@ -1,0 +1,63 @@
+import Info from 'lucide-react-native/icons/info';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { SPACING } from '@/config/theme';
+import type { BatchJob, JobItem, JobKind } from '@/types/job';
+
+import { JobItemRow } from './JobItemRow';
+import { sortProblemsFirst } from './resultAppearance';
+import { SheetList } from './SheetList';
+import { useItemAction } from './useItemAction';
+
+const APP_ICON_SIZE = 44;
+
+export function JobSummaryItems({ job }: { job: BatchJob }) {
+  return (
+    <SheetList
+      items={sortProblemsFirst(job.items)}
+      getKey={(item) => item.id}
+      renderItem={(item) => <SummaryRow kind={job.kind} item={item} />}
+    />
+  );
+}
+
+function SummaryRow({ kind, item }: { kind: JobKind; item: JobItem }) {
+  const { t } = useTranslation();
+  const action = useItemAction(item);
+  const { result } = item;
+
+  if (!action) return <JobItemRow kind={kind} item={item} />;
+  if (result?.status === 'SUCCEEDED') {
+    return (
+      <View style={styles.inlineRow}>
+        <View style={styles.inlineItem}>
+          <JobItemRow kind={kind} item={item} indicator={false} />
+        </View>
+        <Button {...action} variant="text" style={styles.inlineAction} />
+      </View>
+    );
+  }
+  const isAppUninstalled = kind === 'ROLLBACK' && result?.stem !== undefined;
+  return (
+    <>
+      <JobItemRow kind={kind} item={item} />
+      {isAppUninstalled ? (
+        <Callout icon={Info} tone="info" message={t('job.rollbackFailed')}>
+          <Button {...action} />
+        </Callout>
+      ) : (
+        <Button {...action} variant="text" style={styles.action} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  inlineRow: { flexDirection: 'row', alignItems: 'center' },
+  inlineItem: { flex: 1 },
+  inlineAction: { maxWidth: '40%', marginRight: -SPACING.md },
+  action: { alignSelf: 'flex-start', marginLeft: APP_ICON_SIZE, marginTop: -SPACING.sm },
+});
