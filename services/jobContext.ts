@@ -43,6 +43,8 @@ export interface JobContext extends StorageContext {
    */
   syncBackups(retainedStems?: string[]): Promise<void>;
   getCatalog(): AppCatalog;
+  /** Waits for the first scan of the apps, and rejects when it fails. */
+  loadCatalog(): Promise<AppCatalog>;
   /** Never rejects. */
   refreshPackage(packageName: string): Promise<void>;
   /** Never rejects. */

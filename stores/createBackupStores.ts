@@ -1,6 +1,8 @@
 import { Mutex } from 'async-mutex';
 
+import { AppError } from '@/domain/appError';
 import { syncBackups } from '@/services/backup/syncBackups';
+import type { AppCatalog } from '@/types/app';
 import type { DeviceInfo } from '@/types/gateway';
 import type { ShowNotice } from '@/types/notice';
 import type { AppServices } from '@/types/services';
@@ -25,6 +27,13 @@ interface BackupStoresDependencies {
   appStore: AppStore;
   accessStore: AccessStore;
   settingsStore: SettingsStore;
+}
+
+async function loadCatalog(appStore: AppStore): Promise<AppCatalog> {
+  if (appStore.getState().status !== 'READY') await appStore.getState().refreshApps();
+  const { status, errorCode, catalog } = appStore.getState();
+  if (status !== 'READY') throw new AppError(errorCode ?? 'UNKNOWN', 'The app scan failed.');
+  return catalog;
 }
 
 /** Hydrates the stores. The caller starts the first sync. */
@@ -83,6 +92,7 @@ export async function createBackupStores(dependencies: BackupStoresDependencies)
       showNotice,
       requestPrompt,
       getCatalog: () => appStore.getState().catalog,
+      loadCatalog: () => loadCatalog(appStore),
       refreshPackage: (packageName) => appStore.getState().refreshPackage(packageName),
       refreshAccess: () => accessStore.getState().refreshAccess(),
       shouldSaveSplitApks: () => settingsStore.getState().savesSplitApks,

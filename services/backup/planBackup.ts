@@ -7,10 +7,10 @@ import type { JobItem, JobItemResult } from '@/types/job';
 import { sumBy } from '@/utils/sumBy';
 
 import type { JobContext, JobPlan } from '../jobContext';
-import { loadAppSnapshot } from '../jobs/installedApp';
-import { checkFreeSpace, prepareBackupStorage } from '../jobs/preconditions';
 import { findOverwriteTarget } from './chooseStem';
 import { canReplaceWithoutPrompt, getAppVersion, saveApp } from './saveApp';
+import { loadAppSnapshot } from '../jobs/installedApp';
+import { checkFreeSpace, prepareBackupStorage } from '../jobs/preconditions';
 
 /** What to do about an existing backup of the same version. Null means a dismissed prompt. */
 type ConflictAction = 'OVERWRITE' | 'SKIP' | 'KEEP_BOTH' | null;
@@ -101,7 +101,8 @@ export async function planBackupUpdate(
 ): Promise<JobPlan | null> {
   if (!(await prepareBackupStorage(context))) return null;
   const records = context.backupIndex.getRecords();
-  const apps = getAppsWithoutCurrentBackup(selectApps(context.getCatalog(), records), records);
+  const catalog = await context.loadCatalog();
+  const apps = getAppsWithoutCurrentBackup(selectApps(catalog, records), records);
   if (apps.length === 0) {
     context.showNotice({ kind: 'BACKUPS_CURRENT' });
     return null;

@@ -4,8 +4,6 @@ import type { BackupRecord } from '@/types/backup';
 import { sumBy } from '@/utils/sumBy';
 
 import type { JobContext } from '../jobContext';
-import { readUnchangedApp, type AppSnapshot } from '../jobs/installedApp';
-import { assertFreeSpace } from '../jobs/preconditions';
 import { findAvailableStem, type AppVersion } from './chooseStem';
 import {
   commitStagedBackup,
@@ -14,6 +12,8 @@ import {
   type ApkSource,
   type StagedBackup,
 } from './staging';
+import { readUnchangedApp, type AppSnapshot } from '../jobs/installedApp';
+import { assertFreeSpace } from '../jobs/preconditions';
 
 export interface SaveOptions {
   includesSplits: boolean;

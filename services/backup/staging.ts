@@ -18,6 +18,7 @@ import type { BackupRecord } from '@/types/backup';
 import type { FileDigest, ProgressListener } from '@/types/gateway';
 
 import type { JobContext } from '../jobContext';
+import { readManifest } from './backupFiles';
 import { promoteBackup, type CommittedBackup } from './promotion';
 
 export interface ApkSource {
@@ -88,7 +89,12 @@ async function recoverFailedCommit(
 ): Promise<BackupRecord | null> {
   await context.syncBackups();
   const record = context.backupIndex.findRecord(stem);
-  return record?.status === 'SAVED' && record.createdAt === manifest.createdAt ? record : null;
+  if (record?.status !== 'SAVED') return null;
+  const { manifestPath } = getBackupPaths(context.deviceInfo.backupDirectory, stem);
+  const finalManifest = await readManifest(context.packageGateway, manifestPath);
+  const isPromoted =
+    finalManifest !== null && serializeManifest(finalManifest) === serializeManifest(manifest);
+  return isPromoted ? record : null;
 }
 
 /** Runs `stageBackup` in a new staging directory, which is deleted if it rejects. */

@@ -7,8 +7,8 @@ import type { BackupRecord } from '@/types/backup';
 import type { JobItemResult } from '@/types/job';
 
 import type { JobContext, JobPlan } from '../jobContext';
-import { prepareBackupStorage } from '../jobs/preconditions';
 import { isVolumeError, matchesManifest, readManifest } from './backupFiles';
+import { prepareBackupStorage } from '../jobs/preconditions';
 
 export interface VerifiedBackup {
   record: BackupRecord;
@@ -64,6 +64,9 @@ export async function verifyBackup(context: JobContext, stem: string): Promise<V
     if (backup.manifest && record.hasManifest) {
       const verifiedAt = new Date().toISOString();
       backupIndex.putRecord({ ...record, status: 'SAVED', error: null, verifiedAt });
+    } else if (record.hasManifest) {
+      // The manifest decayed without a change that sync can see, so sync must read it again.
+      backupIndex.putRecord({ ...record, hasManifest: false, verifiedAt: null, fingerprint: null });
     }
     return backup;
   } catch (error) {

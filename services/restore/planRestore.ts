@@ -5,7 +5,6 @@ import type { JobItem, JobItemResult } from '@/types/job';
 import { deleteBackup } from '../backup/deleteBackup';
 import { verifyBackup } from '../backup/verifyBackup';
 import type { JobContext, JobPlan } from '../jobContext';
-import { prepareBackupStorage } from '../jobs/preconditions';
 import {
   confirmImportedRisk,
   getBackupWarnings,
@@ -17,6 +16,7 @@ import {
   installBackup,
   type RequestInstallAccess,
 } from './installBackup';
+import { prepareBackupStorage } from '../jobs/preconditions';
 
 const DECLINED_RESULT: JobItemResult = { status: 'SKIPPED', reason: 'DECLINED' };
 

@@ -5,13 +5,13 @@ import type { JobItemResult } from '@/types/job';
 
 import { assertBackupUnchanged, verifyBackup } from '../backup/verifyBackup';
 import type { JobContext, JobPlan } from '../jobContext';
+import { assertInstallable, confirmImportedRisk, inspectBackup } from './inspectBackup';
+import { createInstallAccessRequester, installBackup } from './installBackup';
+import { planRestore } from './planRestore';
 import { assertAppUnchanged, loadAppSnapshot } from '../jobs/installedApp';
 import { checkFreeSpace, prepareBackupStorage } from '../jobs/preconditions';
 import { ensureMatchingBackup } from '../uninstall/ensureMatchingBackup';
 import { assertUninstallable, requestUninstall } from '../uninstall/uninstallApp';
-import { assertInstallable, confirmImportedRisk, inspectBackup } from './inspectBackup';
-import { createInstallAccessRequester, installBackup } from './installBackup';
-import { planRestore } from './planRestore';
 
 const DECLINED_RESULT: JobItemResult = { status: 'SKIPPED', reason: 'DECLINED' };
 

@@ -12,10 +12,10 @@ import { sumBy } from '@/utils/sumBy';
 
 import { assertBackupUnchanged } from '../backup/verifyBackup';
 import type { JobContext, JobPlan } from '../jobContext';
-import { assertAppUnchanged, loadAppSnapshot } from '../jobs/installedApp';
-import { checkFreeSpace, prepareBackupStorage } from '../jobs/preconditions';
 import { ensureMatchingBackup } from './ensureMatchingBackup';
 import { assertUninstallable, requestUninstall } from './uninstallApp';
+import { assertAppUnchanged, loadAppSnapshot } from '../jobs/installedApp';
+import { checkFreeSpace, prepareBackupStorage } from '../jobs/preconditions';
 
 /** An app that passed every check before its system prompt. */
 interface PreparedUninstall {
