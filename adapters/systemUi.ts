@@ -12,6 +12,7 @@ import { addForegroundListener, waitForForeground } from './foreground';
 import { mapErrors } from './nativeErrors';
 
 const KEEP_AWAKE_TAG = 'job';
+const COLOR_SCHEMES = { SYSTEM: 'unspecified', LIGHT: 'light', DARK: 'dark' } as const;
 
 // Haptics and keep-awake reject while no activity exists, and no job depends on either.
 function ignoreRejection(promise: Promise<void>): void {
@@ -49,7 +50,7 @@ export const systemUi: SystemUi = {
   playLongPressHaptic,
   setKeepAwake,
   hideSplashScreen: hide,
-  setColorScheme: (scheme) => Appearance.setColorScheme(scheme ?? 'unspecified'),
+  setColorScheme: (preference) => Appearance.setColorScheme(COLOR_SCHEMES[preference]),
   addForegroundListener,
   waitForForeground,
 };

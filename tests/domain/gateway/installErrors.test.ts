@@ -1,0 +1,35 @@
+import { getInstallErrorCode, INSTALL_STATUS } from '@/domain/gateway/installErrors';
+
+const { FAILURE, BLOCKED, ABORTED, INVALID, CONFLICT, STORAGE, INCOMPATIBLE, TIMEOUT } =
+  INSTALL_STATUS;
+
+describe('getInstallErrorCode', () => {
+  it.each([
+    [INVALID, 'INSTALL_FAILED_VERSION_DOWNGRADE', 'INSTALL_DOWNGRADE'],
+    [FAILURE, 'INSTALL_FAILED_UPDATE_INCOMPATIBLE: signatures do not match', 'INSTALL_CONFLICT'],
+    [INCOMPATIBLE, 'INSTALL_FAILED_MISSING_SPLIT: Missing split', 'INSTALL_MISSING_SPLITS'],
+    [FAILURE, 'INSTALL_FAILED_DEPRECATED_SDK_VERSION', 'INSTALL_TARGET_SDK_TOO_OLD'],
+    [INCOMPATIBLE, 'INSTALL_FAILED_OLDER_SDK', 'INSTALL_MIN_SDK_TOO_NEW'],
+    [INCOMPATIBLE, 'INSTALL_FAILED_NO_MATCHING_ABIS', 'INSTALL_ABI_MISMATCH'],
+    [FAILURE, 'INSTALL_FAILED_INSUFFICIENT_STORAGE', 'STORAGE_FULL'],
+    [INCOMPATIBLE, 'INSTALL_FAILED_USER_RESTRICTED', 'INSTALL_POLICY_BLOCKED'],
+    [ABORTED, 'INSTALL_FAILED_VERIFICATION_FAILURE', 'INSTALL_POLICY_BLOCKED'],
+    [FAILURE, 'INSTALL_FAILED_INTERNAL_ERROR: Permission Denied', 'INSTALL_SESSION_REJECTED'],
+    [FAILURE, 'INSTALL_FAILED_INTERNAL_ERROR: Session relinquished', 'INSTALL_FAILED'],
+    [ABORTED, 'INSTALL_FAILED_ABORTED: User rejected permissions', 'INSTALL_CANCELLED'],
+  ])('reads status %d with "%s" as %s', (status, message, expected) => {
+    expect(getInstallErrorCode(status, message)).toBe(expected);
+  });
+
+  it.each([
+    [BLOCKED, 'INSTALL_POLICY_BLOCKED'],
+    [INVALID, 'INSTALL_INVALID_APK'],
+    [CONFLICT, 'INSTALL_CONFLICT'],
+    [STORAGE, 'STORAGE_FULL'],
+    [INCOMPATIBLE, 'INSTALL_INCOMPATIBLE'],
+    [TIMEOUT, 'INSTALL_TIMEOUT'],
+    [99, 'INSTALL_FAILED'],
+  ])('reads status %d without a message as %s', (status, expected) => {
+    expect(getInstallErrorCode(status, null)).toBe(expected);
+  });
+});
