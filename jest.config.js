@@ -14,7 +14,8 @@ module.exports = {
   preset: 'jest-expo/android',
   roots: ['<rootDir>/tests'],
   testMatch: ['**/*.test.ts?(x)'],
-  testTimeout: 60_000,
+  // With a cold cache, the first render of a file also transpiles React Native.
+  testTimeout: 180_000,
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',

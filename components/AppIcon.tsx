@@ -22,6 +22,7 @@ export function AppIcon({ source, size = 44 }: AppIconProps) {
   if (iconUri && iconUri !== undecodableUri) {
     return (
       <Image
+        testID="app-icon"
         source={{ uri: iconUri }}
         fadeDuration={0}
         onError={() => setUndecodableUri(iconUri)}

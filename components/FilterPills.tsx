@@ -15,7 +15,7 @@ interface FilterPillsProps<Value> {
   accessibilityLabel: string;
   options: FilterOption<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function FilterPills<Value extends string | number>({

@@ -12,9 +12,9 @@ const NO_POSITION_MAINTENANCE = { disabled: true };
 
 interface CardListProps<Item> {
   items: readonly Item[];
-  getKey(item: Item): string;
+  getKey(item: NoInfer<Item>): string;
   /** Rows are recycled: they keep no state of their own and supply their bottom margin. */
-  renderItem(item: Item): ReactElement;
+  renderItem(item: NoInfer<Item>): ReactElement;
   /** Scrolls with the rows. */
   header?: ReactNode;
   footer?: ReactElement;

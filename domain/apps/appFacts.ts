@@ -25,5 +25,13 @@ export function filterByAppType<App extends InstalledApp>(
   filter: AppTypeFilter,
 ): App[] {
   if (filter === 'ALL') return apps;
-  return apps.filter((app) => app.isSystem === (filter === 'SYSTEM'));
+  return apps.filter((app) => getAppType(app) === filter);
+}
+
+export function getPackageName(app: InstalledApp): string {
+  return app.packageName;
+}
+
+export function getAppType(app: InstalledApp): Exclude<AppTypeFilter, 'ALL'> {
+  return app.isSystem ? 'SYSTEM' : 'USER';
 }

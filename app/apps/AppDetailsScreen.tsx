@@ -1,0 +1,110 @@
+import Ban from 'lucide-react-native/icons/ban';
+import PackageX from 'lucide-react-native/icons/package-x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppBackupsSection } from '@/app/backups/AppBackupsSection';
+import { AppPermissionSections } from '@/app/permissions/AppPermissionSections';
+import { AppIcon } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { PressableCard } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Grid } from '@/components/Grid';
+import { CatalogBoundary } from '@/components/list/CatalogBoundary';
+import { RiskCard } from '@/components/risk/RiskCard';
+import { Screen, ScrollContent } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { SPACING } from '@/config/theme';
+import { getAppIconSource, getAppType } from '@/domain/apps/appFacts';
+import { useAppStore } from '@/providers/StoresProvider';
+import { usePalette } from '@/providers/useAppTheme';
+import type { CatalogApp } from '@/types/app';
+import type { ScreenProps } from '@/types/navigation';
+
+import { AppFactsCard } from './AppFactsCard';
+import { useAppActions } from './useAppActions';
+
+export function AppDetailsScreen({ route, navigation }: ScreenProps<'AppDetails'>) {
+  const { packageName } = route.params;
+  const { t } = useTranslation();
+  const app = useAppStore((state) => state.catalog.appsByPackageName.get(packageName));
+  const refreshPackage = useAppStore((state) => state.refreshPackage);
+  return (
+    <Screen>
+      <ScreenHeader title={t('details.title')} />
+      <CatalogBoundary>
+        <ScrollContent onRefresh={() => refreshPackage(packageName)}>
+          {app ? (
+            <>
+              <AppIdentity app={app} />
+              <ActionTiles app={app} />
+              <RiskCard risk={app.risk} />
+              <AppFactsCard app={app} />
+              <AppBackupsSection packageName={packageName} />
+              <AppPermissionSections app={app} />
+            </>
+          ) : (
+            <EmptyState
+              icon={PackageX}
+              title={t('details.missingTitle')}
+              message={t('details.missingMessage')}
+              buttons={[
+                { label: t('details.openBackups'), onPress: () => navigation.replace('Backups') },
+              ]}
+            />
+          )}
+        </ScrollContent>
+      </CatalogBoundary>
+    </Screen>
+  );
+}
+
+function AppIdentity({ app }: { app: CatalogApp }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.identity}>
+      <AppIcon source={getAppIconSource(app)} size={64} />
+      <View style={styles.flexible}>
+        <AppText variant="title">{app.label}</AppText>
+        <AppText variant="caption" color="secondary" selectable>
+          {app.packageName}
+        </AppText>
+        <View style={styles.tags}>
+          <Badge label={t(`details.type.${getAppType(app)}`)} />
+          {!app.isEnabled && <Badge icon={Ban} label={t('apps.disabled')} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function ActionTiles({ app }: { app: CatalogApp }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const actions = useAppActions(app, t('common.openSettings'));
+  return (
+    <Grid minCellWidth={74} columnCounts={[actions.length, 2]} gap={SPACING.sm}>
+      {actions.map(({ icon: Icon, label, onPress }) => (
+        <PressableCard
+          key={label}
+          onPress={onPress}
+          style={styles.flexible}
+          contentStyle={styles.action}
+        >
+          <Icon size={22} color={palette.primary} />
+          <AppText variant="badge" isCentered>
+            {label}
+          </AppText>
+        </PressableCard>
+      ))}
+    </Grid>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  flexible: { flex: 1 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
+  action: { alignItems: 'center', gap: SPACING.xs, paddingHorizontal: 2, paddingVertical: 10 },
+});

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { ANDROID_RELEASES } from '@/config/androidReleases';
+import { SPACING } from '@/config/theme';
+import { isPlaceholderDate } from '@/domain/apps/appFacts';
+import { useAppStore } from '@/providers/StoresProvider';
+import { useFormatters } from '@/providers/useFormatters';
+import type { InstalledApp } from '@/types/app';
+
+const MIN_FACT_WIDTH = 110;
+
+export function AppFactsCard({ app }: { app: InstalledApp }) {
+  const { t } = useTranslation();
+  const { formatMegabytes, formatDate } = useFormatters();
+  const installerName = useInstallerName(app);
+  const release = ANDROID_RELEASES[app.targetSdkVersion];
+  const describeDate = (isoDate: string) =>
+    isPlaceholderDate(isoDate) ? t('apps.cameWithPhone') : formatDate(isoDate);
+  return (
+    <Card style={styles.card}>
+      <Fact label={t('details.version')} value={`${app.versionName} (${app.versionCode})`} />
+      <Fact label={t('details.size')} value={formatMegabytes(app.sizeBytes)} />
+      <Fact label={t('details.installed')} value={describeDate(app.installedAt)} />
+      <Fact label={t('details.updated')} value={describeDate(app.updatedAt)} />
+      <Fact label={t('details.source')} value={installerName} />
+      <Fact
+        label={t('details.target')}
+        value={
+          release
+            ? t('details.targetAndroid', { release })
+            : t('details.targetApi', { level: app.targetSdkVersion })
+        }
+      />
+      <Fact label={t('details.parts')} value={String(app.splitApkCount + 1)} />
+    </Card>
+  );
+}
+
+function useInstallerName({ installerPackageName, isSystem }: InstalledApp): string {
+  const { t } = useTranslation();
+  const appsByPackageName = useAppStore((state) => state.catalog.appsByPackageName);
+  if (installerPackageName === null)
+    return t(isSystem ? 'details.sourceSystem' : 'details.sourceUnknown');
+  return appsByPackageName.get(installerPackageName)?.label ?? installerPackageName;
+}
+
+function Fact({ label, value }: { label: string; value: string }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View accessible style={[styles.fact, { minWidth: MIN_FACT_WIDTH * fontScale }]}>
+      <AppText variant="caption" color="secondary">
+        {label}
+      </AppText>
+      <AppText variant="label">{value}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  fact: { flexGrow: 1, flexBasis: '45%' },
+});
