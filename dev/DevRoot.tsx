@@ -2,7 +2,6 @@ import { App } from '@/app/App';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-
 import type { FakeDevice } from './device/createFakeDevice';
 import { DevPanel } from './panel/DevPanel';
 import { SystemPrompts } from './prompts/SystemPrompts';

@@ -8,11 +8,14 @@ import {
   type FakeDeviceConfig,
 } from './device/createFakeDevice';
 import type { FakeAppSpec } from './device/fakeApp';
+import type { SharedFile } from './device/prompts';
 import type { DeviceSettings } from './device/settings';
 import { type ScenarioName, SCENARIOS } from './scenarios/scenarios';
 
 const SEED_KEY = 'fakeDevice.seed';
 const STATE_KEY = 'fakeDevice.state';
+const SHARED_FILES_KEY = 'fakeDevice.sharedFiles';
+const MAX_SHARED_FILE_COUNT = 10;
 // A browser allows about 5 million characters, which the app's own state shares.
 const MAX_SEED_LENGTH = 1_000_000;
 const INTERACTIVE_SETTINGS = { latencyMs: 60, hasUsageAccess: false };
@@ -61,9 +64,14 @@ async function loadSeed({ apps, scenario = 'sample' }: DevEntryConfig = {}): Pro
   return seed;
 }
 
-function saveState(device: FakeDevice): Promise<void> {
+async function saveState(device: FakeDevice): Promise<void> {
   const state: SavedState = { snapshot: device.getSnapshot(), settings: device.getSettings() };
-  return AsyncStorage.setItem(STATE_KEY, JSON.stringify(state));
+  // Text cannot be imported, and is the only content that takes its full size.
+  const sharedFiles = device.sharedFiles.filter(({ content }) => content.kind !== 'TEXT');
+  await AsyncStorage.multiSet([
+    [STATE_KEY, JSON.stringify(state)],
+    [SHARED_FILES_KEY, JSON.stringify(sharedFiles.slice(-MAX_SHARED_FILE_COUNT))],
+  ]);
 }
 
 /** Restores the saved device, or creates one. `fakeDeviceConfig` replaces the saved settings. */
@@ -77,24 +85,26 @@ export async function loadDevice(): Promise<LoadedDevice> {
     snapshot: savedState?.snapshot,
     keyValueStorage: AsyncStorage,
   });
+  device.sharedFiles.push(...((await readJson<SharedFile[]>(SHARED_FILES_KEY)) ?? []));
   globalThis.fakeDevice = device;
 
   const scheduleSave = debounce(() => saveState(device), 0);
-  const unsubscribe = device.subscribe(scheduleSave);
+  const subscriptions = [device.subscribe(scheduleSave), device.prompts.subscribe(scheduleSave)];
   return {
     device,
     scenario: 'scenario' in seed ? seed.scenario : null,
     close() {
       device.killProcess();
-      unsubscribe();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
       scheduleSave.cancel();
     },
   };
 }
 
-/** Erases the device's files and the app's stored state. */
+/** Erases the device's files and the app's state. Shared files stay, as if sent to a new phone. */
 export async function resetDevice(scenario: ScenarioName): Promise<LoadedDevice> {
-  await AsyncStorage.clear();
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key !== SHARED_FILES_KEY));
   await AsyncStorage.setItem(SEED_KEY, JSON.stringify({ scenario }));
   return loadDevice();
 }

@@ -1,5 +1,7 @@
 import type { AccessStatus, DevicePermissionText } from '@/types/gateway';
 
+export const DEFAULT_FREE_SPACE_BYTES = 41_300_000_000;
+
 export interface DeviceSettings extends AccessStatus {
   freeSpaceBytes: number;
   isVisibilityLimited: boolean;
@@ -24,7 +26,7 @@ export function resolveSettings(settings: Partial<DeviceSettings>): DeviceSettin
     hasStorageAccess: settings.hasStorageAccess ?? true,
     canInstallPackages: settings.canInstallPackages ?? true,
     hasUsageAccess: settings.hasUsageAccess ?? true,
-    freeSpaceBytes: settings.freeSpaceBytes ?? 41_300_000_000,
+    freeSpaceBytes: settings.freeSpaceBytes ?? DEFAULT_FREE_SPACE_BYTES,
     isVisibilityLimited: settings.isVisibilityLimited ?? false,
     latencyMs: settings.latencyMs ?? 0,
     sdkVersion: settings.sdkVersion ?? 35,

@@ -1,11 +1,11 @@
 import { createApkContent } from '../device/apkContent';
 import type { FakeDevice } from '../device/createFakeDevice';
 import { createGarbageContent } from '../device/fileContent';
+import { DEFAULT_FREE_SPACE_BYTES } from '../device/settings';
 import { parsePermissionNames } from '../scenarios/samplePhone';
 
 const UPDATED_PACKAGE_NAME = 'com.brightlabs.torch';
 const LOW_SPACE_BYTES = 50_000_000;
-const AMPLE_SPACE_BYTES = 41_300_000_000;
 
 export interface PanelAction {
   label: string;
@@ -68,7 +68,7 @@ export const EVENT_ACTIONS: PanelAction[] = [
   { label: 'Damage a backup', run: damageBackup },
   { label: 'Add stray files', run: addStrayFiles },
   createSpaceAction('50 MB free', LOW_SPACE_BYTES),
-  createSpaceAction('41.3 GB free', AMPLE_SPACE_BYTES),
+  createSpaceAction('41.3 GB free', DEFAULT_FREE_SPACE_BYTES),
   {
     label: 'Restart Sparekeep',
     run(device) {

@@ -2,7 +2,6 @@ import { getFormatters } from '@/utils/formatters';
 import { useSyncExternalStore } from 'react';
 import { Text } from 'react-native';
 
-
 import { DocumentList } from './DocumentList';
 import { getPromptText } from './promptText';
 import type { FakeDevice } from '../device/createFakeDevice';

@@ -1,5 +1,6 @@
 import { AppError } from '@/domain/appError';
 import type { ArchiveGateway } from '@/types/gateway';
+import { sumBy } from '@/utils/sumBy';
 
 import type { CallContext, FakeCalls } from './callContext';
 import { decodeWithinLimit, readContent, writeContent } from './fileAccess';
@@ -44,7 +45,7 @@ function openEntry(context: CallContext, path: string, entryName: string) {
   const archive = readContent(context, path);
   const entries = getEntries(archive, path);
   const content = entries.find(({ name }) => name === entryName)?.content;
-  if (!content) throw new AppError('ZIP_INVALID', `${path} has no entry ${entryName}`);
+  if (!content) throw new AppError('FILE_MISSING', `${path} has no entry ${entryName}`);
   const isCorrupt =
     archive.kind === 'CORRUPTED' &&
     entries.every((entry) => getContentSizeBytes(entry.content) <= getContentSizeBytes(content));
@@ -88,13 +89,17 @@ export const archiveCalls: FakeCalls<ArchiveGateway> = {
 
   async writeZip(context, destinationPath, sources, onProgress) {
     if (new Set(sources.map(({ name }) => name)).size < sources.length) {
-      throw new AppError('ZIP_INVALID', `Duplicate entry name for ${destinationPath}`);
+      throw new AppError('UNKNOWN', `Duplicate entry name for ${destinationPath}`);
     }
     const entries = sources.map((source) => ({
       name: source.name,
       content:
         'text' in source ? createTextContent(source.text) : readContent(context, source.sourcePath),
     }));
-    await writeContent(context, destinationPath, createZipContent(entries), { onProgress });
+    const totalBytes = sumBy(entries, ({ content }) => getContentSizeBytes(content));
+    await writeContent(context, destinationPath, createZipContent(entries), {
+      // Progress counts the entries' bytes and excludes the headers.
+      onProgress: (completedBytes) => onProgress?.(Math.min(completedBytes, totalBytes)),
+    });
   },
 };

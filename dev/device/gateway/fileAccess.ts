@@ -9,7 +9,13 @@ import {
   getContentSizeBytes,
   truncateContent,
 } from '../fileContent';
-import { BACKUP_DIRECTORY, CACHE_DIRECTORY, isSharedPath, isWithinDirectory } from '../paths';
+import {
+  BACKUP_DIRECTORY,
+  CACHE_DIRECTORY,
+  getParentPath,
+  isSharedPath,
+  isWithinDirectory,
+} from '../paths';
 
 const CHUNK_BYTES = 8_000_000;
 const MAX_CHUNK_COUNT = 20;
@@ -22,9 +28,10 @@ export function assertReadable({ settings }: CallContext, path: string): void {
 
 export function assertWritable(context: CallContext, path: string): void {
   assertReadable(context, path);
-  const isOwnPath = [BACKUP_DIRECTORY, CACHE_DIRECTORY].some((directory) =>
-    isWithinDirectory(path, directory),
-  );
+  // The backup directory itself is excluded, so that no single call can delete every backup.
+  const isOwnPath =
+    isWithinDirectory(getParentPath(path), BACKUP_DIRECTORY) ||
+    isWithinDirectory(path, CACHE_DIRECTORY);
   if (!isOwnPath || path.split('/').includes('..')) {
     throw new AppError('STORAGE_DENIED', `${path} is outside the backup and cache directories`);
   }

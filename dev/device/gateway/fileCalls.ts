@@ -49,15 +49,12 @@ export const fileCalls: FakeCalls<BackupFileGateway> = {
 
   deleteFile(context, path) {
     assertWritable(context, path);
-    if (context.fileSystem.getNode(path)?.content === null) {
-      throw new AppError('STORAGE_UNAVAILABLE', `${path} is a directory`);
-    }
-    context.fileSystem.deletePath(path);
+    if (context.fileSystem.getNode(path)?.content) context.fileSystem.deletePath(path);
   },
 
   deleteDirectory(context, path) {
     assertWritable(context, path);
-    context.fileSystem.deletePath(path);
+    if (!context.fileSystem.getNode(path)?.content) context.fileSystem.deletePath(path);
   },
 
   async hashFile(context, path, onProgress) {

@@ -20,11 +20,10 @@ const RESULT_CANCELED = 0;
 const INSTALL_TIME_PERMISSION_PATTERN =
   /\.(INTERNET|VIBRATE|NFC|BILLING|WAKE_LOCK|USE_BIOMETRIC|ACCESS_(NETWORK|WIFI)_STATE)$/;
 
-function readApkSet(context: CallContext, paths: string[]): ApkSet {
-  if (!context.settings.canInstallPackages) {
+function assertInstallAccess({ settings }: CallContext): void {
+  if (!settings.canInstallPackages) {
     throw new AppError('INSTALL_BLOCKED', 'canInstallPackages is false');
   }
-  return parseApkSet(paths.map((path) => readContent(context, path)));
 }
 
 /** An update keeps the app's data and grants. A new install has no runtime permission. */
@@ -69,7 +68,10 @@ function runInstaller(context: CallContext, apkSet: ApkSet): Promise<boolean> {
 export const installerCalls: FakeCalls<InstallerGateway> = {
   async installApk(context, path, splitPaths) {
     const { appProcess, settings } = context;
-    const apkSet = readApkSet(context, [path, ...splitPaths]);
+    assertInstallAccess(context);
+    const apkSet = parseApkSet(
+      [path, ...splitPaths].map((apkPath) => readContent(context, apkPath)),
+    );
     if (appProcess.installSession) {
       throw new AppError('INSTALL_FAILED', 'Another installer session is pending');
     }
@@ -88,8 +90,16 @@ export const installerCalls: FakeCalls<InstallerGateway> = {
   },
 
   async installApkWithIntent(context, path) {
-    const isInstalled = await runInstaller(context, readApkSet(context, [path]));
-    if (!isInstalled) throw createInstallError('ABORTED', 'INSTALL_FAILED_ABORTED');
+    assertInstallAccess(context);
+    const content = readContent(context, path);
+    let isInstalled: boolean;
+    try {
+      isInstalled = await runInstaller(context, parseApkSet([content]));
+    } catch (error) {
+      // The activity result does not carry the reason.
+      throw new AppError('INSTALL_FAILED', `The installer rejected ${path}`, { cause: error });
+    }
+    if (!isInstalled) throw new AppError('INSTALL_CANCELLED', 'The installer was dismissed');
   },
 
   cancelInstall({ appProcess, prompts }) {

@@ -1,5 +1,5 @@
 import { AppError } from '@/domain/appError';
-import { toApkInfo, toInstalledApp } from '@/domain/gateway/packageFacts';
+import { toApkInfo, toAppUsage, toInstalledApp } from '@/domain/gateway/packageFacts';
 import { getAppOpQueries, getSpecialAccessStates } from '@/domain/gateway/specialAccess';
 import { isVisibilityLimited } from '@/domain/gateway/visibility';
 import type { PackageQueryGateway } from '@/types/gateway';
@@ -18,7 +18,7 @@ import { OWN_PACKAGE_NAME } from '../fakeApp';
 import { type FileContent, getUncorruptedContent } from '../fileContent';
 import { getIconUri } from '../icons';
 import { getInstalledApks } from '../packageManager';
-import { BACKUP_DIRECTORY, CACHE_DIRECTORY } from '../paths';
+import { BACKUP_DIRECTORY, CACHE_DIRECTORY, isSharedPath } from '../paths';
 
 const PLATFORM_PERMISSION_PREFIX = 'android.permission.';
 
@@ -72,7 +72,9 @@ export const queryCalls: FakeCalls<Omit<PackageQueryGateway, 'addPackageChangeLi
   },
 
   getApkIconUri(context, path) {
-    const apk = parseBaseApk(context, readContent(context, path));
+    const content = context.fileSystem.getNode(path)?.content;
+    const isReadable = context.settings.hasStorageAccess || !isSharedPath(path);
+    const apk = content && isReadable ? parseBaseApk(context, content) : null;
     return apk && getIconUri(apk.manifest.packageName);
   },
 
@@ -113,7 +115,8 @@ export const queryCalls: FakeCalls<Omit<PackageQueryGateway, 'addPackageChangeLi
     return new Map(
       packageNames.map((packageName) => {
         const { lastUsedAt = null, dataBytes = null } = packages.getVisibleApp(packageName) ?? {};
-        return [packageName, { lastUsedAt, dataBytes }];
+        const lastUsedAtMs = lastUsedAt ? Date.parse(lastUsedAt) : null;
+        return [packageName, toAppUsage({ packageName, lastUsedAtMs, dataBytes })];
       }),
     );
   },
