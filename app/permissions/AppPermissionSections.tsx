@@ -105,6 +105,7 @@ function PermissionRow({ name, state }: { name: string; state: GrantState }) {
       aria-expanded={isExpanded}
       testID={`permission-row-${name}`}
       onPress={() => setIsExpanded(!isExpanded)}
+      style={styles.touchable}
     >
       <GrantRow
         icon={getPermissionAppearance(name).icon}
@@ -143,5 +144,6 @@ function SectionCard({ title, hint, children }: SectionCardProps) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.xs },
+  touchable: { marginHorizontal: -SPACING.lg, paddingHorizontal: SPACING.lg },
   heading: { gap: 2, paddingVertical: SPACING.md },
 });

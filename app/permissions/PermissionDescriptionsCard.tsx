@@ -49,6 +49,7 @@ function LinkRow({ permissionName }: { permissionName: string }) {
       role="button"
       testID={`permission-row-${permissionName}`}
       onPress={openPermissionApps}
+      style={styles.touchable}
     >
       <View style={styles.row}>
         <PermissionSummary permissionName={permissionName} />
@@ -60,5 +61,6 @@ function LinkRow({ permissionName }: { permissionName: string }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.xs },
+  touchable: { marginHorizontal: -SPACING.lg, paddingHorizontal: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
 });

@@ -32,7 +32,7 @@ export function PermissionSummary({ permissionName, trailing }: PermissionSummar
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  summary: { flex: 1, gap: 2 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   title: { flex: 1 },
   name: { fontSize: 12 },

@@ -40,6 +40,5 @@ function useShortReason(risk: RiskAssessment | null): string {
     .slice(0, MAX_NAMED_AREA_COUNT)
     .map(({ area }, index) => t(index === 0 ? `areas.title.${area}` : `areas.inSentence.${area}`))
     .join(', ');
-  const remainingCount = risk.areaScores.length - MAX_NAMED_AREA_COUNT;
-  return remainingCount > 0 ? t('risk.reason.moreAreas', { areas, remainingCount }) : areas;
+  return risk.areaScores.length > MAX_NAMED_AREA_COUNT ? `${areas}…` : areas;
 }

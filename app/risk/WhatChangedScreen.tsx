@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -41,7 +41,7 @@ export function WhatChangedScreen() {
         trailing={
           changes.length > 0 && (
             <IconButton
-              icon={Trash}
+              icon={Trash2}
               accessibilityLabel={t('changes.clear')}
               onPress={() => setIsConfirmingClear(true)}
             />
@@ -65,7 +65,7 @@ export function WhatChangedScreen() {
       />
       {isConfirmingClear && (
         <ConfirmDialog
-          icon={Trash}
+          icon={Trash2}
           tone="error"
           title={t('changes.clearTitle')}
           message={t('changes.clearMessage')}

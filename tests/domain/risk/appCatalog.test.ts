@@ -1,6 +1,5 @@
 import { buildAppCatalog } from '@/domain/apps/appCatalog';
-
-import { createAssessedApp, qualifyPermissions } from './riskBuilders';
+import { createAssessedApp, qualifyPermissions } from '@/tests/support/riskBuilders';
 
 const collator = new Intl.Collator('en');
 

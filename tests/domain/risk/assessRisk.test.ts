@@ -3,10 +3,9 @@ import * as fc from 'fast-check';
 import { buildAppCatalog } from '@/domain/apps/appCatalog';
 import { getPermissionInfo, PERMISSIONS } from '@/domain/permissions/permissionTable';
 import { assessRisk } from '@/domain/risk/assessRisk';
+import { createAssessedApp, qualifyPermissions } from '@/tests/support/riskBuilders';
 import { RISK_LEVELS } from '@/types/permission';
 import { sumBy } from '@/utils/sumBy';
-
-import { createAssessedApp, qualifyPermissions } from './riskBuilders';
 
 const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 200 };
 

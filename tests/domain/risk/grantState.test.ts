@@ -1,6 +1,5 @@
 import { getCombinedGrantState, getGrantState } from '@/domain/permissions/grantState';
-
-import { createAssessedApp, qualifyPermissions } from './riskBuilders';
+import { createAssessedApp, qualifyPermissions } from '@/tests/support/riskBuilders';
 
 const CAMERA = 'android.permission.CAMERA';
 const OVERLAY = 'android.permission.SYSTEM_ALERT_WINDOW';

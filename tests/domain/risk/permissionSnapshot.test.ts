@@ -3,10 +3,9 @@ import {
   MAX_ABSENT_APP_COUNT,
   type PermissionSnapshot,
 } from '@/domain/risk/permissionSnapshot';
+import { createAssessedApp, qualifyPermissions } from '@/tests/support/riskBuilders';
 import type { CatalogApp } from '@/types/app';
 import type { GrantState, PermissionChangeDetail } from '@/types/permission';
-
-import { createAssessedApp, qualifyPermissions } from './riskBuilders';
 
 type Scan = CatalogApp[] | { limitedApps: CatalogApp[] };
 

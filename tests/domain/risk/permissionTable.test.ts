@@ -4,9 +4,8 @@ import { formatPermissionName } from '@/domain/permissions/permissionText';
 import german from '@/locales/permissions/de.json';
 import spanish from '@/locales/permissions/es.json';
 import { createInstalledApp } from '@/tests/support/builders';
+import { qualifyPermissions } from '@/tests/support/riskBuilders';
 import { PERMISSION_AREAS, type PermissionArea } from '@/types/permission';
-
-import { qualifyPermissions } from './riskBuilders';
 
 const AREAS_BY_EXPECTED_WEIGHT: PermissionArea[][] = [
   ['VIBRATE', 'INTERNET', 'WIFI', 'BILLING'],

@@ -1,8 +1,7 @@
 import { findReviewCandidates } from '@/domain/risk/reviewCandidates';
+import { createAssessedApp } from '@/tests/support/riskBuilders';
 import type { InstalledApp } from '@/types/app';
 import type { SpecialAccessStates } from '@/types/permission';
-
-import { createAssessedApp } from './riskBuilders';
 
 const OWN_PACKAGE_NAME = 'app.sparekeep';
 

@@ -1,7 +1,8 @@
 import { createCatalogApp } from '@/domain/apps/appCatalog';
-import { createInstalledApp } from '@/tests/support/builders';
 import type { CatalogApp, InstalledApp } from '@/types/app';
 import type { SpecialAccessStates } from '@/types/permission';
+
+import { createInstalledApp } from './builders';
 
 /** Prefixes each of `shortNames` with `android.permission.`. */
 export function qualifyPermissions(...shortNames: string[]): string[] {
