@@ -57,8 +57,10 @@ export interface JobContext extends StorageContext {
 export interface JobPlan {
   kind: JobKind;
   items: JobItem[];
-  /** A rejection fails this item only. */
-  runItem(item: JobItem): Promise<JobItemResult>;
+  /** A rejection fails this item only. Returned items replace this one and run next. */
+  runItem(item: JobItem): Promise<JobItemResult | JobItem[]>;
+  /** Runs once after the last item, also after Cancel. Never rejects. */
+  releaseResources?(): Promise<void>;
   /** Runs for each item before the summary. A non-null result replaces the item's result. */
   reviewItem?(item: JobItem): Promise<JobItemResult | null>;
   planRetry(context: JobContext, failedIds: string[]): Promise<JobPlan | null>;

@@ -8,6 +8,7 @@ export function getMissingAppExclusionReason(backup: BackupEntry) {
 /** Why `getOlderVersionsChecklist` did not preselect `backup`. */
 export function getOlderVersionExclusionReason(backup: BackupEntry) {
   if (backup.isPinned) return 'PINNED';
+  if (backup.signerDigests.length === 0) return 'UNKNOWN_SIGNER';
   return backup.versionCode === backup.installedVersionCode
     ? 'INSTALLED_VERSION'
     : 'NOT_SUPERSEDED';

@@ -62,9 +62,10 @@ export function createUncheckedRecord(
   };
 }
 
-/** Damage keeps the fingerprint and so outlasts syncs. The next sync retries any other error. */
+/** A fault of the content keeps the fingerprint and so outlasts syncs. Sync retries any other. */
 export function createFailedRecord(record: BackupRecord, error: ErrorCode): BackupRecord {
-  const fingerprint = error === 'BACKUP_DAMAGED' ? record.fingerprint : null;
+  const isContentFault = error === 'BACKUP_DAMAGED' || error === 'APK_UNREADABLE';
+  const fingerprint = isContentFault ? record.fingerprint : null;
   return { ...record, status: 'FAILED', error, verifiedAt: null, fingerprint };
 }
 

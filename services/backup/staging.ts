@@ -32,6 +32,8 @@ export interface StagedBackup {
   staging: StagingPaths;
   stem: string;
   metadata: Omit<BackupManifest, 'formatVersion' | 'createdAt'>;
+  /** Defaults to the time of the commit. */
+  createdAt?: string;
 }
 
 /** Writes the APKs into `staging`. `onProgress` receives the bytes written across all of them. */
@@ -77,7 +79,7 @@ async function commitBackup(context: JobContext, backup: CommittedBackup): Promi
     filePath: getBackupPaths(deviceInfo.backupDirectory, stem).basePath,
     fingerprint: null,
   };
-  const record = createManifestRecord(identity, manifest, manifest.createdAt);
+  const record = createManifestRecord(identity, manifest, new Date().toISOString());
   backupIndex.putRecord(record);
   return record;
 }
@@ -118,12 +120,12 @@ export async function runInStagingDirectory<Result>(
  */
 export async function commitStagedBackup(
   context: JobContext,
-  { staging, stem, metadata }: StagedBackup,
+  { staging, stem, metadata, createdAt }: StagedBackup,
 ): Promise<BackupRecord> {
   const manifest: BackupManifest = {
     ...metadata,
     formatVersion: MANIFEST_FORMAT_VERSION,
-    createdAt: new Date().toISOString(),
+    createdAt: createdAt ?? new Date().toISOString(),
   };
   const backup = { staging, stem, manifest };
   try {

@@ -20,9 +20,14 @@ export async function confirmBatchCount(context: JobContext, itemCount: number):
   return (await context.requestPrompt('BATCH_LIMIT', { itemCount, batchCount })) !== null;
 }
 
-async function runItem(context: JobContext, plan: JobPlan, item: JobItem): Promise<JobItemResult> {
+async function runItem(
+  context: JobContext,
+  plan: JobPlan,
+  item: JobItem,
+): Promise<JobItemResult | JobItem[]> {
   try {
     const result = await plan.runItem(item);
+    if (Array.isArray(result)) return result;
     // Cancel dismisses the open prompt, which the item cannot tell from the user declining it.
     const isDeclined = result.status === 'SKIPPED' && result.reason === 'DECLINED';
     return isDeclined && context.isCancelRequested() ? CANCELLED_RESULT : result;
@@ -58,15 +63,17 @@ export async function runBatchJob(
     };
   }
 
-  for (const item of plan.items) {
+  for (let item = items[0]; item; item = items[completedCount]) {
     if (completedCount > 0 && completedCount % MAX_BATCH_ITEM_COUNT === 0) {
       await observer.onBatchEnd();
     }
     if (context.isCancelRequested()) break;
     await observer.onItemStart(createJob('RUNNING'));
-    items[completedCount] = { ...item, result: await runItem(context, plan, item) };
-    completedCount++;
+    const result = await runItem(context, plan, item);
+    if (Array.isArray(result)) items.splice(completedCount, 1, ...result);
+    else items[completedCount++] = { ...item, result };
   }
+  await plan.releaseResources?.();
 
   for (const [index, item] of items.entries()) items[index] = await reviewItem(plan, item);
   const hasCancelledItem = items.some(

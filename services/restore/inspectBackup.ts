@@ -1,5 +1,6 @@
 import { AppError } from '@/domain/appError';
 import { getFileName } from '@/domain/backup/paths';
+import { createFailedRecord } from '@/domain/backup/records';
 import { getRestoreWarnings, type RestoreFacts } from '@/domain/backup/restoreWarnings';
 import { assessRisk } from '@/domain/risk/assessRisk';
 import type { ApkInfo } from '@/types/gateway';
@@ -14,7 +15,7 @@ export interface InspectedBackup extends VerifiedBackup {
 
 /** Reads the base APK, whose content decides what is installed. Rejects with APK_UNREADABLE. */
 export async function inspectBackup(
-  { packageGateway, deviceInfo }: JobContext,
+  { packageGateway, deviceInfo, backupIndex }: JobContext,
   backup: VerifiedBackup,
 ): Promise<InspectedBackup> {
   const { basePath, manifest } = backup;
@@ -26,6 +27,7 @@ export async function inspectBackup(
     const unknownFacts = { requestedPermissions: [], requiresSplits: false, nativeAbis: [] };
     return { ...backup, apkInfo: { ...manifest, ...unknownFacts } };
   }
+  backupIndex.putRecord(createFailedRecord(backup.record, 'APK_UNREADABLE'));
   throw new AppError('APK_UNREADABLE', `Android cannot parse ${basePath}.`);
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createApkSet } from '@/dev/device/apkContent';
 import type { FakeDevice } from '@/dev/device/createFakeDevice';
@@ -139,7 +139,7 @@ async function runJob(app: StartedStores, job: Job, interruption: Interruption |
   if (stem === undefined) return app;
   const previousApps = device.listApps();
   const retainedStems = getSavedStems(app).filter(
-    (other) => job.kind !== 'DELETE' || other !== stem,
+    (other) => matchesChecksums(device, other) && (job.kind !== 'DELETE' || other !== stem),
   );
 
   if (interruption) addInterruption(device, interruption);

@@ -140,6 +140,17 @@ describe('a backup whose files were changed', () => {
     expect(app.device.prompts.history).toMatchObject([{ kind: 'INSTALL', apkCount: 4 }]);
   });
 
+  it('is unreadable once Android has failed to parse it, although its checksum matches', async () => {
+    const app = await startStoresWithBackups({ apps: [NOTES] });
+    app.device.files.putFile(`${NOTES_STEM}.apk`, createGarbageContent(500));
+    editManifestFile(app.device, NOTES_STEM, {
+      base: app.device.files.getDigest(`${NOTES_STEM}.apk`),
+    });
+    await app.restoreBackups([NOTES_STEM]);
+
+    expect(app.getStates()).toEqual({ [NOTES_STEM]: 'UNREADABLE' });
+  });
+
   it('is not installed when its manifest describes another app', async () => {
     const app = await startStoresWithBackups({ apps: [NOTES] });
     editManifestFile(app.device, NOTES_STEM, CLOCK);
