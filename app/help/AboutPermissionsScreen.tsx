@@ -19,6 +19,7 @@ import { Screen, ScrollContent } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { OWN_PERMISSION_GROUPS, type OwnPermissionGroup } from '@/config/ownPermissions';
 import { SPACING } from '@/config/theme';
+import { useStores } from '@/providers/StoresProvider';
 
 import { useOwnPermissions, type OwnPermissionStatus } from './useOwnPermissions';
 
@@ -38,6 +39,7 @@ const STATE_BADGES = {
 
 export function AboutPermissionsScreen() {
   const { t } = useTranslation();
+  const { deviceActions, deviceInfo } = useStores();
   const statuses = useOwnPermissions();
   return (
     <Screen>
@@ -52,6 +54,16 @@ export function AboutPermissionsScreen() {
         {OWN_PERMISSION_GROUPS.map((group) => (
           <PermissionCard key={group.id} group={group} status={statuses[group.id]} />
         ))}
+        <Button
+          variant="text"
+          label={t('ownPermissions.changeInSettings')}
+          onPress={() =>
+            deviceActions.openSettingsPage({
+              kind: 'APP_DETAILS',
+              packageName: deviceInfo.ownPackageName,
+            })
+          }
+        />
       </ScrollContent>
     </Screen>
   );

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { Card } from '@/components/Card';
 import { IconDisc } from '@/components/IconDisc';
@@ -20,19 +22,36 @@ import {
 
 export function HowToUseScreen() {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
   return (
     <Screen>
       <ScreenHeader title={t('howToUse.title')} />
       <ScrollContent>
-        <Card>
+        <Card style={styles.card}>
           <Procedure procedure={BACKUP_PROCEDURE} />
+          <Button
+            variant="secondary"
+            label={t('howToUse.openUserApps')}
+            onPress={() => navigation.navigate('AppList', { appType: 'USER' })}
+          />
         </Card>
-        <Card>
+        <Card style={styles.card}>
           <Procedure procedure={RESTORE_PROCEDURE} />
           <Procedure procedure={NEW_PHONE_PROCEDURE} isSubsection />
+          <Button
+            variant="secondary"
+            label={t('howToUse.openBackups')}
+            onPress={() => navigation.navigate('Backups')}
+          />
         </Card>
-        <Card>
+        <Card style={styles.card}>
           <Procedure procedure={UNINSTALL_PROCEDURE} />
+          <Button
+            variant="secondary"
+            label={t('howToUse.openUninstaller')}
+            onPress={() => navigation.navigate('Uninstaller')}
+          />
         </Card>
       </ScrollContent>
     </Screen>
@@ -100,9 +119,9 @@ function Step({ step, number, isLast }: StepProps) {
 }
 
 const useStyles = createStyleHook((palette) => ({
+  card: { gap: SPACING.lg },
   procedure: { gap: SPACING.md },
   subsection: {
-    marginTop: SPACING.lg,
     paddingTop: SPACING.lg,
     borderTopWidth: 1,
     borderTopColor: palette.outline,

@@ -33,7 +33,7 @@ export const BACKUP_PROCEDURE: GuideProcedure = {
   ],
   notes: [
     { id: 'appOnly', icon: Info, tone: 'info' },
-    { id: 'unlistedApps', icon: EyeOff, tone: 'neutral' },
+    { id: 'unlistedApps', icon: EyeOff, tone: 'info' },
   ],
 };
 

@@ -98,7 +98,7 @@ function BackupsSection() {
         icon={FileSpreadsheet}
         label={t('settings.exportAppList')}
         description={t('settings.exportAppListDescription')}
-        onPress={archiveActions.exportAppList}
+        onPress={() => archiveActions.exportAppList(t)}
       />
     </SettingsSection>
   );

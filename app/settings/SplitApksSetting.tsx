@@ -29,7 +29,7 @@ export function SplitApksSetting() {
         label={label}
         description={t('settings.saveSplitsDescription')}
         trailing={
-          <Switch aria-label={label} value={savesSplitApks} onValueChange={toggleSetting} />
+          <Switch accessibilityLabel={label} value={savesSplitApks} onValueChange={toggleSetting} />
         }
         onPress={toggleSetting}
       />

@@ -57,6 +57,17 @@ describe('About Permissions', () => {
     expect(getCard('STORAGE').getByRole('button', { name: /^Grant/ })).toBeOnTheScreen();
   });
 
+  it("opens this app's page in Android settings", async () => {
+    const device = await openAboutPermissions();
+
+    await pressButton('Change in Android settings');
+
+    expect(device.prompts.getCurrent()).toMatchObject({
+      kind: 'APP_DETAILS',
+      packageName: 'app.sparekeep',
+    });
+  });
+
   it('shows a permission that was revoked while the app was in the background', async () => {
     const device = await openAboutPermissions();
 

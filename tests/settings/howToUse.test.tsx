@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/tests/support/renderApp';
-import { pressTestId } from '@/tests/support/userActions';
+import { pressButton, pressTestId } from '@/tests/support/userActions';
 
 describe('How to Use', () => {
   beforeEach(async () => {
@@ -18,6 +18,12 @@ describe('How to Use', () => {
   it('numbers the steps of each procedure from 1', () => {
     const numbers = screen.getAllByText(/^\d\. /).map((step) => parseInt(step.props.children, 10));
     expect(numbers).toEqual([1, 2, 3, 1, 2, 3, 1, 2, 3, 4, 1, 2, 3]);
+  });
+
+  it.each(['User Apps', 'Backups', 'Uninstaller'])('leads to %s', async (name) => {
+    await pressButton(`Open ${name}`);
+
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
   });
 
   it.each([
