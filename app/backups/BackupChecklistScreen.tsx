@@ -34,19 +34,21 @@ export function BackupChecklistScreen({ route, navigation }: ScreenProps<'Backup
   const title = t(`backups.checklist.${kind}.title`);
   return (
     <BackupsBoundary title={title}>
-      <ScreenHeader title={title} />
       {entries.length > 0 ? (
         <Checklist kind={kind} entries={entries} />
       ) : (
-        <ScrollContent>
-          <EmptyState
-            icon={CircleCheck}
-            tone="success"
-            title={t(`backups.checklist.${kind}.emptyTitle`)}
-            message={t(`backups.checklist.${kind}.emptyMessage`)}
-            buttons={[{ label: t('common.done'), onPress: () => navigation.popTo('Backups') }]}
-          />
-        </ScrollContent>
+        <>
+          <ScreenHeader title={title} />
+          <ScrollContent>
+            <EmptyState
+              icon={CircleCheck}
+              tone="success"
+              title={t(`backups.checklist.${kind}.emptyTitle`)}
+              message={t(`backups.checklist.${kind}.emptyMessage`)}
+              buttons={[{ label: t('common.done'), onPress: () => navigation.popTo('Backups') }]}
+            />
+          </ScrollContent>
+        </>
       )}
     </BackupsBoundary>
   );
@@ -62,17 +64,27 @@ function Checklist({ kind, entries }: { kind: ChecklistKind; entries: ChecklistE
     choicesByStem.get(backup.stem) ?? isPreselected;
   const selectedBackups = entries.filter(isEntrySelected).map((entry) => entry.backup);
   const selectedCount = selectedBackups.length;
-  const isAllSelected = selectedCount === entries.length;
   const isRestore = kind === 'RESTORE_MISSING';
+  // A pinned backup is selected for deletion only by a tap on its own row.
+  const bulkEntries = entries.filter(({ backup }) => isRestore || !backup.isPinned);
+  const isAllSelected = bulkEntries.every(isEntrySelected);
   const startJob = isRestore ? jobActions.restoreBackups : jobActions.deleteBackups;
 
   const setChoice = (stem: string, isSelected: boolean) =>
     setChoicesByStem((choices) => new Map(choices).set(stem, isSelected));
   const toggleAll = () =>
-    setChoicesByStem(new Map(entries.map(({ backup }) => [backup.stem, !isAllSelected])));
+    setChoicesByStem(new Map(bulkEntries.map(({ backup }) => [backup.stem, !isAllSelected])));
 
   return (
     <>
+      <ScreenHeader title={t(`backups.checklist.${kind}.title`)}>
+        <CaptionRow
+          captions={[
+            t('backups.checklist.selectedCount', { selectedCount, total: entries.length }),
+            t(`backups.checklist.${kind}.size`, { size: formatTotalSize(selectedBackups) }),
+          ]}
+        />
+      </ScreenHeader>
       <CardList
         items={entries}
         getKey={(entry) => entry.backup.stem}
@@ -89,12 +101,6 @@ function Checklist({ kind, entries }: { kind: ChecklistKind; entries: ChecklistE
             <SyncFailureCallout />
             <VisibilityBanner />
             <AppText>{t(`backups.checklist.${kind}.introduction`)}</AppText>
-            <CaptionRow
-              captions={[
-                t('backups.checklist.selectedCount', { selectedCount, total: entries.length }),
-                t(`backups.checklist.${kind}.size`, { size: formatTotalSize(selectedBackups) }),
-              ]}
-            />
           </>
         }
         onRefresh={refreshDeviceState}

@@ -6,7 +6,7 @@ import { EmptyState, NoMatchesState } from '@/components/EmptyState';
 import { CardList } from '@/components/list/CardList';
 import { ScrollContent } from '@/components/Screen';
 import { SelectableRow } from '@/components/selection/SelectableRow';
-import { useSelectedItems } from '@/components/selection/useSelection';
+import { useIsSelecting } from '@/components/selection/useSelection';
 import { VisibilityBanner } from '@/components/VisibilityBanner';
 import { useStores } from '@/providers/StoresProvider';
 import type { SelectionStore } from '@/stores/selectionStore';
@@ -47,7 +47,7 @@ export function BackupList({
         <>
           <SyncFailureCallout />
           <VisibilityBanner />
-          {!isFiltered && <BackupsSummaryCard backups={backups} />}
+          {!isFiltered && <BackupsSummaryCard backups={backups} selection={selection} />}
           {!isFiltered && <LeftoversCallout />}
           <ListCaption backups={backups} visibleBackups={visibleBackups} selection={selection} />
         </>
@@ -79,16 +79,10 @@ type ListCaptionProps = Pick<BackupListProps, 'backups' | 'visibleBackups' | 'se
 function ListCaption({ backups, visibleBackups, selection }: ListCaptionProps) {
   const { t } = useTranslation();
   const formatTotalSize = useFormatTotalSize();
-  const selectedBackups = useSelectedItems(selection, backups, getStem);
-  if (selectedBackups.length > 0) {
-    return (
-      <CaptionRow captions={[t('selection.size', { size: formatTotalSize(selectedBackups) })]} />
-    );
-  }
-
+  const isSelecting = useIsSelecting(selection);
   const count = visibleBackups.length;
   if (count === 0) return null;
-  const hint = t('backups.selectHint');
+  const hint = t(isSelecting ? 'backups.selectingHint' : 'backups.selectHint');
   const matches = t('backups.matchCount', { count, size: formatTotalSize(visibleBackups) });
   return <CaptionRow captions={count < backups.length ? [matches, hint] : [hint]} />;
 }

@@ -7,23 +7,32 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ButtonRow, type ButtonProps } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { useIsSelecting } from '@/components/selection/useSelection';
 import { SPACING } from '@/config/theme';
 import { getMissingAppsChecklist } from '@/domain/backup/checklists';
 import { getAppsWithOutdatedBackup } from '@/domain/backup/currentBackups';
 import { useAppStore, useBackupStore, useStores } from '@/providers/StoresProvider';
 import { createStyleHook } from '@/providers/useAppTheme';
 import { useFormatters } from '@/providers/useFormatters';
+import type { SelectionStore } from '@/stores/selectionStore';
 import type { BackupEntry } from '@/types/backup';
 
 import { useFormatTotalSize } from './useFormatTotalSize';
 
-export function BackupsSummaryCard({ backups }: { backups: BackupEntry[] }) {
+interface BackupsSummaryCardProps {
+  backups: BackupEntry[];
+  selection: SelectionStore;
+}
+
+export function BackupsSummaryCard({ backups, selection }: BackupsSummaryCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatSize } = useFormatters();
   const formatTotalSize = useFormatTotalSize();
   const freeSpaceBytes = useBackupStore((state) => state.freeSpaceBytes);
-  const buttons = useSuggestedActions(backups);
+  // Removing the buttons in selection mode would move the rows under the user's finger.
+  const isDisabled = useIsSelecting(selection);
+  const buttons = useSuggestedActions(backups).map((button) => ({ ...button, isDisabled }));
   return (
     <Card style={styles.card}>
       <View style={styles.totals}>

@@ -40,7 +40,7 @@ export function ChecklistRow({ kind, entry, isSelected, onChange }: ChecklistRow
           {!IMPLIED_STATES.includes(backup.state) && badge}
           {tags}
           {!isPreselected && (
-            <AppText variant="caption" color="info" style={styles.reason}>
+            <AppText variant="caption" style={styles.reason}>
               {t(`backups.checklist.reason.${getExclusionReason(backup)}`)}
             </AppText>
           )}
