@@ -30,9 +30,8 @@ function JobSheetContent({ job }: { job: BatchJob }) {
   // Both branches return a Sheet, so it stays mounted when the job ends.
   if (job.state === 'RUNNING') {
     const cancelButton: ButtonProps = {
-      label: t(job.isCancelRequested ? 'job.stopping' : 'common.cancel'),
+      label: t('common.cancel'),
       variant: 'secondary',
-      isDisabled: job.isCancelRequested,
       onPress: jobActions.cancelJob,
     };
     return (
@@ -40,7 +39,7 @@ function JobSheetContent({ job }: { job: BatchJob }) {
         testID="job-sheet"
         title={title}
         header={<JobProgressHeader job={job} title={title} />}
-        buttons={[cancelButton]}
+        buttons={job.isCancelRequested ? [] : [cancelButton]}
       >
         <RunningJobItems job={job} />
       </Sheet>
@@ -56,6 +55,8 @@ function JobSheetContent({ job }: { job: BatchJob }) {
   const retryButton: ButtonProps = {
     label: t('job.actions.retryFailed'),
     icon: RotateCw,
+    // After a failed rollback, reinstalling the saved version is the primary action.
+    variant: job.kind === 'ROLLBACK' ? 'secondary' : 'primary',
     onPress: jobActions.retryFailedItems,
   };
   return (

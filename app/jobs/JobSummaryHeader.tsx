@@ -1,18 +1,16 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconDisc } from '@/components/IconDisc';
 import { SPACING } from '@/config/theme';
-import { createStyleHook } from '@/providers/useAppTheme';
 import type { BatchJob } from '@/types/job';
 
 import { getWorstAppearance } from './resultAppearance';
 
 export function JobSummaryHeader({ job, title }: { job: BatchJob; title: string }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { icon, tone } = getWorstAppearance(job.items);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
@@ -35,14 +33,7 @@ export function JobSummaryHeader({ job, title }: { job: BatchJob; title: string 
   );
 }
 
-const useStyles = createStyleHook((palette) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingBottom: SPACING.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.outline,
-  },
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
-}));
+});

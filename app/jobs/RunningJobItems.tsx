@@ -1,3 +1,4 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -12,11 +13,11 @@ import { JobItemRow } from './JobItemRow';
 
 const VISIBLE_ITEM_COUNT = 3;
 
-/** The running item between its neighbours. The row count is constant, and so is the height. */
+/** The running item between its neighbours. The row count is the same for every item. */
 export function RunningJobItems({ job }: { job: BatchJob }) {
   const { t } = useTranslation();
   const step = useJobStore((state) => state.progress?.step ?? 'PREPARING');
-  const { kind, items, completedCount } = job;
+  const { kind, items, completedCount, isCancelRequested } = job;
   const startIndex = Math.max(0, Math.min(completedCount - 1, items.length - VISIBLE_ITEM_COUNT));
   const runningRowProps = {
     statusText: t(`job.step.${step}`),
@@ -33,11 +34,14 @@ export function RunningJobItems({ job }: { job: BatchJob }) {
           {...(item === items[completedCount] && runningRowProps)}
         />
       ))}
-      {isWaitingStep(step) && (
-        <View style={styles.hint}>
+      <View style={styles.hint}>
+        {isCancelRequested && (
+          <Callout icon={CircleStop} tone="neutral" message={t('job.stopping')} />
+        )}
+        {!isCancelRequested && isWaitingStep(step) && (
           <Callout icon={Hourglass} tone="info" message={t(`job.waitingHint.${step}`)} />
-        </View>
-      )}
+        )}
+      </View>
     </>
   );
 }
@@ -57,5 +61,5 @@ function StepIndicator({ step }: { step: JobStep }) {
 }
 
 const styles = StyleSheet.create({
-  hint: { marginTop: SPACING.sm },
+  hint: { marginTop: SPACING.xs },
 });

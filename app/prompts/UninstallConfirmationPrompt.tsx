@@ -10,7 +10,7 @@ import { Badge } from '@/components/Badge';
 import { Callout } from '@/components/Callout';
 import { RowContent } from '@/components/list/RowContent';
 import { Sheet } from '@/components/overlay/Sheet';
-import { RADIUS, SPACING } from '@/config/theme';
+import { SPACING } from '@/config/theme';
 import { createStyleHook } from '@/providers/useAppTheme';
 import { useFormatters } from '@/providers/useFormatters';
 import type { PromptDetails, UninstallCandidate } from '@/types/prompt';
@@ -19,7 +19,10 @@ import type { PromptProps } from './promptProps';
 
 export function UninstallConfirmationPrompt({ prompt }: PromptProps<'UNINSTALL_CONFIRMATION'>) {
   const { t } = useTranslation();
-  const { apps } = prompt.details;
+  // An app that cannot be reinstalled comes first, so that a long list does not hide its warning.
+  const apps = [...prompt.details.apps].sort(
+    (left, right) => Number(right.restoreWarning !== null) - Number(left.restoreWarning !== null),
+  );
   return (
     <Sheet
       title={
@@ -30,13 +33,13 @@ export function UninstallConfirmationPrompt({ prompt }: PromptProps<'UNINSTALL_C
       isScrollable={false}
       buttons={[
         {
+          label: t('prompt.uninstall.saveThenUninstall'),
+          onPress: () => prompt.submitAnswer('SAVE_THEN_UNINSTALL'),
+        },
+        {
           label: t('common.uninstall'),
           variant: 'secondary',
           onPress: () => prompt.submitAnswer('UNINSTALL'),
-        },
-        {
-          label: t('prompt.uninstall.saveThenUninstall'),
-          onPress: () => prompt.submitAnswer('SAVE_THEN_UNINSTALL'),
         },
       ]}
       dismissLabel={t('common.cancel')}
@@ -63,30 +66,28 @@ function UninstallEffects({
   return (
     <View style={styles.effects}>
       <Callout icon={TriangleAlert} tone="warning" message={t('prompt.uninstall.dataWarning')} />
-      <View style={styles.tiles}>
-        <FreedSpaceTile label={t('common.uninstall')} sizeBytes={freedBytes} />
-        <FreedSpaceTile
+      <View style={styles.freedSpace}>
+        <FreedSpaceRow
           label={t('prompt.uninstall.saveThenUninstall')}
           sizeBytes={freedBytesAfterSaving}
         />
+        <FreedSpaceRow label={t('common.uninstall')} sizeBytes={freedBytes} />
+        <AppText variant="caption" color="secondary">
+          {t(isAllSaved ? 'prompt.uninstall.sizeNote' : 'prompt.uninstall.sizeNoteWithBackup')}
+        </AppText>
       </View>
-      <AppText variant="caption" color="secondary">
-        {t(isAllSaved ? 'prompt.uninstall.sizeNote' : 'prompt.uninstall.sizeNoteWithBackup')}
-      </AppText>
     </View>
   );
 }
 
-function FreedSpaceTile({ label, sizeBytes }: { label: string; sizeBytes: number }) {
+function FreedSpaceRow({ label, sizeBytes }: { label: string; sizeBytes: number }) {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
   const styles = useStyles();
   return (
-    <View accessible style={styles.tile}>
-      <AppText variant="caption" color="secondary">
-        {label}
-      </AppText>
-      <AppText variant="rowTitle">
+    <View accessible style={styles.freedSpaceRow}>
+      <AppText>{label}</AppText>
+      <AppText variant="label">
         {t('prompt.uninstall.frees', { size: formatSize(sizeBytes) })}
       </AppText>
     </View>
@@ -121,17 +122,19 @@ function CandidateBadge({ app }: { app: UninstallCandidate }) {
 }
 
 const useStyles = createStyleHook((palette) => ({
-  effects: { gap: SPACING.md, paddingBottom: SPACING.sm },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  tile: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '44%',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: RADIUS.control,
+  effects: {
+    gap: SPACING.md,
+    marginBottom: SPACING.xs,
+    paddingBottom: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.outline,
+  },
+  freedSpace: { gap: SPACING.xs },
+  freedSpaceRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
   },
   row: { paddingVertical: SPACING.sm },
 }));

@@ -1,0 +1,61 @@
+import { screen, within } from '@testing-library/react-native';
+
+import type { FakeDevice } from '@/dev/device/createFakeDevice';
+
+import { longPressTestId, pressButton, pressTestId } from '../support/userActions';
+
+export const ALPHA = { packageName: 'org.alpha', label: 'Alpha', sizeBytes: 10_000_000 };
+export const BETA = { packageName: 'org.beta', label: 'Beta', sizeBytes: 20_000_000 };
+export const GAMMA = { packageName: 'org.gamma', label: 'Gamma', sizeBytes: 30_000_000 };
+export const APPS = [ALPHA, BETA, GAMMA];
+
+type AppReference = { packageName: string };
+
+/** Opens User Apps from Home, unless it is open, and selects `apps`. */
+export async function selectApps(apps: AppReference[]): Promise<void> {
+  if (screen.queryByTestId('home-tile-user-apps')) await pressTestId('home-tile-user-apps');
+  for (const [index, { packageName }] of apps.entries()) {
+    await (index === 0 ? longPressTestId : pressTestId)(`app-row-${packageName}`);
+  }
+}
+
+export async function startBackup(apps: AppReference[]): Promise<void> {
+  await selectApps(apps);
+  await pressButton('Save');
+}
+
+export async function completeBackup(apps: AppReference[]): Promise<void> {
+  await startBackup(apps);
+  await pressButton('Done');
+}
+
+export async function openUninstallConfirmation(apps: AppReference[]): Promise<void> {
+  await selectApps(apps);
+  await pressButton('Uninstall');
+}
+
+export async function startUninstall(apps: AppReference[]): Promise<void> {
+  await openUninstallConfirmation(apps);
+  await pressButton('Uninstall');
+}
+
+/** Holds the copy of `app` halfway, until `release` is called. */
+export function holdCopy(device: FakeDevice, app: AppReference) {
+  return device.faults.holdCall({
+    name: 'copyBaseApk',
+    argument: app.packageName,
+    phase: 'DURING',
+  });
+}
+
+export function getJobRow(app: AppReference) {
+  return within(screen.getByTestId(`job-item-${app.packageName}`));
+}
+
+export function getHeading(name: string) {
+  return screen.getByRole('heading', { name });
+}
+
+export function countCalls(device: FakeDevice, name: string): number {
+  return device.calls.filter((call) => call.name === name).length;
+}
