@@ -1,6 +1,6 @@
 const ABIS = ['arm64-v8a', 'armeabi-v7a', 'x86_64', 'x86'];
 
-export function getAbiSplitName(abi: string): string {
+function getAbiSplitName(abi: string): string {
   return `config.${abi.replace('-', '_')}`;
 }
 
