@@ -60,8 +60,6 @@ const persistedStateSchema = v.object({
   unseenCount: v.number(),
 });
 
-export type PermissionChangeStore = ReturnType<typeof createPermissionChangeStore>;
-
 /** Records changes from each catalog of `appStore`, once this store has hydrated. */
 export function createPermissionChangeStore(
   dependencies: PersistenceDependencies,

@@ -8,14 +8,14 @@ export function createCatalogApp(
   app: InstalledApp,
   specialAccess: SpecialAccessStates,
 ): CatalogApp {
-  return {
-    ...app,
+  // Without a JIT compiler, this is about twice as fast as a spread followed by more properties.
+  return Object.assign({}, app, {
     risk: app.hasUnreadablePermissions
       ? null
       : assessRisk(app.packageName, app.requestedPermissions),
     specialAccess,
     searchText: createSearchText(app.label, app.packageName),
-  };
+  });
 }
 
 function createAppIndex<Key extends string>(keys: readonly Key[]) {

@@ -1,4 +1,4 @@
-import { getAreaPermissions, getAreaWeight } from '@/domain/permissions/permissionTable';
+import { getAreaPermissions } from '@/domain/permissions/permissionTable';
 import {
   PERMISSION_AREAS,
   type AreaScore,
@@ -11,12 +11,31 @@ export const MINIMUM_SCORES = { LOW: 1, MEDIUM: 4, HIGH: 9 } as const;
 
 const LEVEL_RAISING_AREAS = ['SMS', 'CALL_LOG'] as const;
 
-// Iterating in this fixed order makes the result independent of the order of the request.
-const AREAS_BY_WEIGHT = PERMISSION_AREAS.map((area) => ({
-  area,
-  weight: getAreaWeight(area),
-  permissionNames: getAreaPermissions(area).map(({ name }) => name),
-})).sort((first, second) => second.weight - first.weight);
+interface ScoredPermission {
+  name: string;
+  area: PermissionArea;
+  weight: number;
+  /** Position in the order of descending weight, in which an area's permissions are adjacent. */
+  rank: number;
+}
+
+const scoredPermissionsByName = new Map<string, ScoredPermission>(
+  PERMISSION_AREAS.flatMap((area) =>
+    getAreaPermissions(area).map(({ name, weight }) => ({ name, area, weight })),
+  )
+    .sort((first, second) => second.weight - first.weight)
+    .map((permission, rank) => [permission.name, { ...permission, rank }]),
+);
+
+/** Indexing by rank removes duplicates and sorts in one pass. */
+function findScoredPermissions(permissionNames: string[]): ScoredPermission[] {
+  const permissionsByRank = new Array<ScoredPermission>(scoredPermissionsByName.size);
+  for (const name of permissionNames) {
+    const permission = scoredPermissionsByName.get(name);
+    if (permission) permissionsByRank[permission.rank] = permission;
+  }
+  return permissionsByRank.filter(Boolean);
+}
 
 function getLevelForScore(score: number): RiskLevel {
   if (score >= MINIMUM_SCORES.HIGH) return 'HIGH';
@@ -26,23 +45,21 @@ function getLevelForScore(score: number): RiskLevel {
 }
 
 export function assessRisk(packageName: string, requestedPermissions: string[]): RiskAssessment {
-  const requestedNames = new Set(requestedPermissions);
   const requestedAreas: PermissionArea[] = [];
   const areaScores: AreaScore[] = [];
   const topPermissions: string[] = [];
+  let areaScore: AreaScore | undefined;
   let score = 0;
 
-  for (const { area, weight, permissionNames } of AREAS_BY_WEIGHT) {
-    let matchCount = 0;
-    for (const name of permissionNames) {
-      if (!requestedNames.has(name)) continue;
-      matchCount += 1;
-      if (weight > 0) topPermissions.push(name);
+  for (const { name, area, weight } of findScoredPermissions(requestedPermissions)) {
+    if (areaScore?.area !== area) {
+      areaScore = { area, points: 0 };
+      requestedAreas.push(area);
+      if (weight > 0) areaScores.push(areaScore);
     }
-    const points = weight * matchCount;
-    if (matchCount > 0) requestedAreas.push(area);
-    if (points > 0) areaScores.push({ area, points });
-    score += points;
+    if (weight > 0) topPermissions.push(name);
+    areaScore.points += weight;
+    score += weight;
   }
   areaScores.sort((first, second) => second.points - first.points);
 
