@@ -32,8 +32,6 @@ interface BackupStoreDependencies {
   syncBackups(): Promise<void>;
 }
 
-export type BackupStore = ReturnType<typeof createBackupStore>;
-
 export function createBackupStore(dependencies: BackupStoreDependencies) {
   const { persistence, appStore, settingsStore, syncBackups } = dependencies;
   const { recordStore, choiceStore, setChoice } = persistence;

@@ -84,7 +84,7 @@ export function haveConflictingSigners(first: string[], second: string[]): boole
 }
 
 /** Highest version first; among equal versions, complete backups and then later ones first. */
-export function compareByRecency(first: BackupRecord, second: BackupRecord): number {
+function compareByRecency(first: BackupRecord, second: BackupRecord): number {
   return (
     second.versionCode - first.versionCode ||
     Number(isCompleteBackup(second)) - Number(isCompleteBackup(first)) ||
