@@ -22,16 +22,13 @@ export async function createAppStores(services: AppServices, createUuid: () => s
   const appStore = createAppStore(packageGateway, showNotice);
   const accessStore = createAccessStore(packageGateway, showNotice);
   const settingsStore = createSettingsStore({ keyValueStorage, showNotice });
+  const deviceInfo = await packageGateway.getDeviceInfo();
   const permissionChangeStore = createPermissionChangeStore(
     { keyValueStorage, showNotice },
     appStore,
+    deviceInfo.ownPackageName,
   );
-
-  const [deviceInfo] = await Promise.all([
-    packageGateway.getDeviceInfo(),
-    settingsStore.persist.rehydrate(),
-    permissionChangeStore.persist.rehydrate(),
-  ]);
+  await Promise.all([settingsStore.persist.rehydrate(), permissionChangeStore.persist.rehydrate()]);
   const backupStores = await createBackupStores({
     services,
     deviceInfo,
@@ -45,9 +42,7 @@ export async function createAppStores(services: AppServices, createUuid: () => s
   const archiveActions = createArchiveActions({
     services,
     deviceInfo,
-    createUuid,
     showNotice,
-    appStore,
     jobStore: backupStores.jobStore,
     jobRunner: backupStores.jobRunner,
   });

@@ -13,6 +13,7 @@ import type { PickedDocument } from '@/types/services';
 import { sumBy } from '@/utils/sumBy';
 
 import { importApks } from './importApks';
+import { splitProgress } from './progress';
 import { createEntrySources, createImportCopy, listEntries, readMetadataText } from './readArchive';
 import type { ApkSource } from '../backup/staging';
 import type { JobContext } from '../jobContext';
@@ -94,16 +95,17 @@ export async function importDocument(
   context: JobContext,
   pickedDocument: PickedDocument,
 ): Promise<JobItemResult | PendingBackup[]> {
-  const path = await createImportCopy(context, pickedDocument);
+  const [copyingContext, extractingContext] = splitProgress(context, pickedDocument.sizeBytes ?? 0);
+  const path = await createImportCopy(copyingContext, pickedDocument);
   if (context.isCancelRequested()) return { status: 'SKIPPED', reason: 'CANCELLED' };
   // Android is asked first, because it installs some APKs that java.util.zip cannot open.
   if (await context.packageGateway.readApkInfo(path, { includesSigners: false })) {
-    return importSingleApk(context, path);
+    return importSingleApk(extractingContext, path);
   }
 
   const entries = await listEntries(context, path);
   const marker = findMarkerEntry(entries);
-  if (!marker) return importAppArchive(context, pickedDocument.name, path, entries);
+  if (!marker) return importAppArchive(extractingContext, pickedDocument.name, path, entries);
 
   const markerText = await readMetadataText(context, path, marker);
   const pendingBackups: PendingBackup[] = [];

@@ -2,11 +2,13 @@ import { AppError } from '@/domain/appError';
 import { getSharePath } from '@/domain/archive/temporaryPaths';
 import type { ShareableFile } from '@/types/archive';
 import type { ZipEntrySource } from '@/types/gateway';
-import type { JobItem, JobStep } from '@/types/job';
+import type { JobItem } from '@/types/job';
+import { sumBy } from '@/utils/sumBy';
 
 import { isVolumeError } from '../backup/backupFiles';
 import { assertBackupUnchanged, verifyBackup, type VerifiedBackup } from '../backup/verifyBackup';
 import type { JobContext } from '../jobContext';
+import { mapProgress, splitProgress } from './progress';
 
 export interface ArchiveSpec {
   fileName: string;
@@ -35,12 +37,11 @@ async function selectUsableBackups(
   const backups: VerifiedBackup[] = [];
   const failures: { label: string; error: unknown }[] = [];
   let verifiedBytes = 0;
-  const reportProgress = (step: JobStep, completedBytes = 0) =>
-    context.reportProgress(step, verifiedBytes + completedBytes);
+  const backupContext = mapProgress(context, (completedBytes) => verifiedBytes + completedBytes);
 
   for (const { id, label, sizeBytes } of backupItems) {
     try {
-      backups.push(await verifyShareableBackup({ ...context, reportProgress }, id));
+      backups.push(await verifyShareableBackup(backupContext, id));
     } catch (error) {
       if (isVolumeError(error)) throw error;
       failures.push({ label, error });
@@ -62,15 +63,17 @@ export async function packBackups(
   { fileName, mimeType, backupItems, createEntries }: ArchiveSpec,
 ): Promise<ShareableFile | null> {
   const { packageGateway, deviceInfo } = context;
-  const backups = await selectUsableBackups(context, backupItems);
+  const totalBytes = sumBy(backupItems, (item) => item.sizeBytes);
+  const [verifyingContext, packingContext] = splitProgress(context, totalBytes);
+  const backups = await selectUsableBackups(verifyingContext, backupItems);
   if (!backups) return null;
 
   const path = getSharePath(deviceInfo.cacheDirectory, context.createUuid(), fileName);
   let file: ShareableFile | null = null;
   try {
-    context.reportProgress('PACKING');
+    packingContext.reportProgress('PACKING');
     await packageGateway.writeZip(path, createEntries(backups), (completedBytes) =>
-      context.reportProgress('PACKING', completedBytes),
+      packingContext.reportProgress('PACKING', completedBytes),
     );
     for (const backup of backups) await assertBackupUnchanged(context, backup);
     if (!context.isCancelRequested()) file = { path, mimeType };

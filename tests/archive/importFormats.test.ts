@@ -64,9 +64,9 @@ describe('formats', () => {
   });
 
   it.each([
-    ['an .apks file', createApksContent(MAPS)],
-    ['an .xapk file', createXapkContent(MAPS)],
-    ['an .apkm file', createApkmContent(MAPS)],
+    ['the .apks layout', createApksContent(MAPS)],
+    ['the .xapk layout', createXapkContent(MAPS)],
+    ['the .apkm layout', createApkmContent(MAPS)],
     ['APKs without metadata', createZipContent(createEntries(MAPS))],
     ['uppercase names', createZipContent(renameEntries((name) => name.toUpperCase()))],
     ['APKs in a directory', createZipContent(renameEntries((name) => `Maps 1.0/apks/${name}`))],
@@ -216,6 +216,16 @@ describe('picked files', () => {
     const stores = await startStores({});
     await importDocuments(stores, [{ ...notesDocument, reportedSizeBytes }]);
     expect(stores.getEntry(NOTES_STEM).fileSizeBytes).toBe(10_000_000);
+  });
+
+  it('reports extraction as the second half of the progress', async () => {
+    const stores = await startStores({});
+    const hold = stores.device.faults.holdCall({ name: 'copyFile', phase: 'DURING' });
+    void importDocuments(stores, [notesDocument]);
+    await hold.reached;
+
+    const { progress } = stores.jobStore.getState();
+    expect(progress).toEqual({ step: 'EXTRACTING', completedBytes: 7_500_000 });
   });
 
   it('starts no job when the picker is dismissed', async () => {

@@ -3,11 +3,13 @@ import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import Layers from 'lucide-react-native/icons/layers';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { OptionRow } from '@/components/OptionRow';
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { Sheet } from '@/components/overlay/Sheet';
+import { SPACING } from '@/config/theme';
 import { useFormatters } from '@/providers/useFormatters';
 import type { ArchivePromptDefinitions } from '@/types/archive';
 import type { Prompt } from '@/types/prompt';
@@ -41,7 +43,9 @@ function ShareFormatPrompt({ prompt }: PromptProps<'SHARE_FORMAT'>) {
       dismissLabel={t('common.cancel')}
       onDismiss={() => prompt.submitAnswer(null)}
     >
-      <AppText color="secondary">{t('share.format.message', { apkCount })}</AppText>
+      <AppText color="secondary" style={styles.message}>
+        {t('share.format.message', { apkCount })}
+      </AppText>
       <OptionRow
         icon={Layers}
         tone="success"
@@ -105,3 +109,7 @@ function GameDataPrompt({ prompt }: PromptProps<'IMPORT_GAME_DATA_WARNING'>) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: SPACING.sm },
+});
