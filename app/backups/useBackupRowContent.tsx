@@ -7,6 +7,7 @@ import { Badge } from '@/components/Badge';
 import type { RowContentProps } from '@/components/list/RowContent';
 import { getBackupIconSource } from '@/domain/backup/entries';
 import { createStem, getFileName, isStagingStem } from '@/domain/backup/paths';
+import { useBackupStore } from '@/providers/StoresProvider';
 import { useFormatters } from '@/providers/useFormatters';
 import type { BackupEntry } from '@/types/backup';
 
@@ -16,11 +17,9 @@ import { BackupStateBadge } from './BackupStateBadge';
 export function useBackupRowContent(backup: BackupEntry): RowContentProps {
   const { t } = useTranslation();
   const { formatSize, formatDate } = useFormatters();
+  const version = useVersionText(backup);
   const size = formatSize(backup.fileSizeBytes);
-  const details = [
-    backup.versionName ? `${backup.versionName} · ${size}` : size,
-    formatDate(backup.createdAt),
-  ];
+  const details = [version ? `${version} · ${size}` : size, formatDate(backup.createdAt)];
   if (hasCustomFileName(backup)) details.push(getFileName(backup.filePath));
 
   return {
@@ -41,6 +40,19 @@ export function useBackupRowContent(backup: BackupEntry): RowContentProps {
     ),
     badge: <BackupStateBadge state={backup.state} />,
   };
+}
+
+/** Adds the version code when another build of the app has the same version name. */
+function useVersionText({ packageName, versionName, versionCode }: BackupEntry): string {
+  const isAmbiguous = useBackupStore(({ entries }) =>
+    entries.some(
+      (other) =>
+        other.packageName === packageName &&
+        other.versionName === versionName &&
+        other.versionCode !== versionCode,
+    ),
+  );
+  return isAmbiguous ? `${versionName} (${versionCode})` : versionName;
 }
 
 /** At most one file of a version has the default name, so any other name distinguishes them. */

@@ -16,6 +16,7 @@ import {
   pressMenuAction,
   pullToRefresh,
   renderBackups,
+  saveApps,
   updateBank,
 } from './backupScenarios';
 import { actAndSettle } from '../support/renderApp';
@@ -40,6 +41,15 @@ describe('backup rows', () => {
     const device = await renderBackups([BANK]);
     await actAndSettle(() => device.removeApp(BANK.packageName));
     expect(getRow(BANK_STEM).getByText('Not installed')).toBeOnTheScreen();
+  });
+
+  it('show the version codes of two builds with one version name', async () => {
+    await renderBackups([BANK], async (device) => {
+      device.updateApp(BANK.packageName);
+      await saveApps(device, [BANK]);
+    });
+    expect(getRow(BANK_STEM).getByText('1.0 (10) · 20.0 MB')).toBeOnTheScreen();
+    expect(getRow('com.bank_11').getByText('1.0 (11) · 20.0 MB')).toBeOnTheScreen();
   });
 
   it('show a pin until the backup is unpinned', async () => {
