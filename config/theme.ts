@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 import type { TextStyle } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as PaperTheme, type MD3Theme } from 'react-native-paper';
 
 import type { RiskLevel } from '@/types/permission';
 
@@ -96,16 +96,17 @@ export interface AppTheme extends MD3Theme {
   palette: Palette;
 }
 
+// Paper's Babel plugin cannot resolve MD3DarkTheme, and importing it bundles all of Paper.
 export function createAppTheme(isDark: boolean, isMotionReduced: boolean): AppTheme {
   const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const { surface, tones } = palette;
   return {
-    ...baseTheme,
+    ...PaperTheme,
+    dark: isDark,
     palette,
     animation: { scale: isMotionReduced ? 0 : 1 },
     colors: {
-      ...baseTheme.colors,
+      ...PaperTheme.colors,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
       primaryContainer: tones.primary.background,
@@ -122,6 +123,8 @@ export function createAppTheme(isDark: boolean, isMotionReduced: boolean): AppTh
       onSurface: palette.text,
       surfaceVariant: palette.muted,
       onSurfaceVariant: palette.secondaryText,
+      surfaceDisabled: palette.muted,
+      onSurfaceDisabled: palette.secondaryText,
       outline: palette.secondaryText,
       outlineVariant: palette.outline,
       backdrop: palette.backdrop,
