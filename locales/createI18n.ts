@@ -4,7 +4,7 @@ import { createInstance, type i18n } from 'i18next';
 
 import type { Language } from '@/types/settings';
 
-import { en } from './english';
+import en from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

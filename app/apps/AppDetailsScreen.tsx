@@ -13,6 +13,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Grid } from '@/components/Grid';
 import { CatalogBoundary } from '@/components/list/CatalogBoundary';
 import { RiskCard } from '@/components/risk/RiskCard';
+import { SpecialAccessBadge } from '@/components/risk/SpecialAccessBadge';
 import { Screen, ScrollContent } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SPACING } from '@/config/theme';
@@ -73,6 +74,7 @@ function AppIdentity({ app }: { app: CatalogApp }) {
         <View style={styles.tags}>
           <Badge label={t(`details.type.${getAppType(app)}`)} />
           {!app.isEnabled && <Badge icon={Ban} label={t('apps.disabled')} />}
+          <SpecialAccessBadge app={app} />
         </View>
       </View>
     </View>

@@ -75,7 +75,7 @@ export function AppListScreen({ route, navigation }: ScreenProps<'AppList'>) {
                 selection={selection}
                 apps={apps}
                 visibleApps={visibleApps}
-                hint={t('apps.selectHint')}
+                hint={t('selection.hint')}
               />
             </>
           }

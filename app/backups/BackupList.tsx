@@ -82,7 +82,7 @@ function ListCaption({ backups, visibleBackups, selection }: ListCaptionProps) {
   const isSelecting = useIsSelecting(selection);
   const count = visibleBackups.length;
   if (count === 0) return null;
-  const hint = t(isSelecting ? 'backups.selectingHint' : 'backups.selectHint');
+  const hint = t(isSelecting ? 'backups.selectingHint' : 'selection.hint');
   const matches = t('backups.matchCount', { count, size: formatTotalSize(visibleBackups) });
   return <CaptionRow captions={count < backups.length ? [matches, hint] : [hint]} />;
 }

@@ -14,7 +14,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { IconComponent } from '@/components/IconDisc';
 import type { Tone } from '@/config/theme';
-import type { en } from '@/locales/english';
+import type en from '@/locales/en.json';
 
 type GuideText = (typeof en)['howToUse'];
 

@@ -32,7 +32,7 @@ export function JobItemRow({ kind, item, statusText, indicator }: JobItemRowProp
         iconSource={item.iconSource}
         title={item.label}
         details={[statusText ?? resultText]}
-        tags={isBaseOnly && <Badge tone="warning" label={t('job.baseOnly')} />}
+        tags={isBaseOnly && <Badge tone="warning" label={t('backups.baseOnly')} />}
         trailing={indicator ?? <ResultIcon item={item} />}
       />
     </View>
