@@ -40,7 +40,7 @@ module.exports = defineConfig([
   expoConfig,
   hermesLintConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'import/order': [

@@ -1,6 +1,7 @@
-import { App } from '@/app/App';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { App } from '@/app/App';
 
 import type { FakeDevice } from './device/createFakeDevice';
 import { DevPanel } from './panel/DevPanel';

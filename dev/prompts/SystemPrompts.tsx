@@ -1,6 +1,7 @@
-import { getFormatters } from '@/utils/formatters';
 import { useSyncExternalStore } from 'react';
 import { Text } from 'react-native';
+
+import { getFormatters } from '@/utils/formatters';
 
 import { DocumentList } from './DocumentList';
 import { getPromptText } from './promptText';

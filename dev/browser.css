@@ -1,0 +1,8 @@
+/*
+ * The browser's stack navigator hides a covered screen with `display: none`. Its list then measures
+ * every row as 0 high and mounts all of them. Android keeps the layout, and so does this rule.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
