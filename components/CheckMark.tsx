@@ -6,7 +6,7 @@ import { Checkbox, RadioButton } from 'react-native-paper';
 export function CheckMark({ isChecked }: { isChecked: boolean }) {
   return (
     <View aria-hidden style={styles.mark}>
-      <Checkbox.Android status={isChecked ? 'checked' : 'unchecked'} />
+      <Checkbox.Android role="presentation" status={isChecked ? 'checked' : 'unchecked'} />
     </View>
   );
 }
@@ -14,7 +14,11 @@ export function CheckMark({ isChecked }: { isChecked: boolean }) {
 export function RadioMark({ isChecked }: { isChecked: boolean }) {
   return (
     <View aria-hidden style={styles.mark}>
-      <RadioButton.Android value="" status={isChecked ? 'checked' : 'unchecked'} />
+      <RadioButton.Android
+        role="presentation"
+        value=""
+        status={isChecked ? 'checked' : 'unchecked'}
+      />
     </View>
   );
 }

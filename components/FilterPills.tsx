@@ -29,7 +29,7 @@ export function FilterPills<Value extends string | number>({
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}

@@ -84,7 +84,9 @@ function AppIdentity({ app }: { app: CatalogApp }) {
 function ActionTiles({ app }: { app: CatalogApp }) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const actions = useAppActions(app, t('common.openSettings'));
+  const actions = useAppActions(app, t('common.openSettings')).filter(
+    (action) => action.isAvailable,
+  );
   return (
     <Grid minCellWidth={74} columnCounts={[actions.length, 2]} gap={SPACING.sm}>
       {actions.map(({ icon: Icon, label, onPress }) => (

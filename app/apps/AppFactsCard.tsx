@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { ANDROID_RELEASES } from '@/config/androidReleases';
+import { APP_STORE_NAMES } from '@/config/appStores';
 import { SPACING } from '@/config/theme';
 import { isPlaceholderDate } from '@/domain/apps/appFacts';
 import { useAppStore } from '@/providers/StoresProvider';
@@ -44,7 +45,11 @@ function useInstallerName({ installerPackageName, isSystem }: InstalledApp): str
   const appsByPackageName = useAppStore((state) => state.catalog.appsByPackageName);
   if (installerPackageName === null)
     return t(isSystem ? 'details.sourceSystem' : 'details.sourceUnknown');
-  return appsByPackageName.get(installerPackageName)?.label ?? installerPackageName;
+  return (
+    appsByPackageName.get(installerPackageName)?.label ??
+    APP_STORE_NAMES.get(installerPackageName) ??
+    installerPackageName
+  );
 }
 
 function Fact({ label, value }: { label: string; value: string }) {

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { CaptionRow } from '@/components/list/CaptionRow';
 import { useSelectedItems } from '@/components/selection/useSelection';
-import { SPACING } from '@/config/theme';
 import { getPackageName } from '@/domain/apps/appFacts';
 import { useBackupStore } from '@/providers/StoresProvider';
 import { useFormatters } from '@/providers/useFormatters';
@@ -30,26 +28,11 @@ export function AppListCaption({ selection, apps, visibleApps, hint }: AppListCa
     formatSize(sumBy(countedApps, (app) => app.sizeBytes));
   const freeSpace =
     freeSpaceBytes === null ? '' : t('common.freeSpace', { size: formatSize(freeSpaceBytes) });
-  const isSelecting = selectedApps.length > 0;
+  const selectionSize = t('selection.size', { size: formatTotalSize(selectedApps) });
+  const listSize = `${t('common.appCount', { count: visibleApps.length })} · ${formatTotalSize(visibleApps)}`;
   return (
-    <View style={styles.row}>
-      <AppText variant="caption" color="secondary">
-        {isSelecting
-          ? t('selection.size', { size: formatTotalSize(selectedApps) })
-          : `${t('common.appCount', { count: visibleApps.length })} · ${formatTotalSize(visibleApps)}`}
-      </AppText>
-      <AppText variant="caption" color="secondary">
-        {isSelecting ? freeSpace : hint}
-      </AppText>
-    </View>
+    <CaptionRow
+      captions={selectedApps.length > 0 ? [selectionSize, freeSpace] : [listSize, hint]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
-});

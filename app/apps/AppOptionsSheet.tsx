@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
 import { RowContent } from '@/components/list/RowContent';
-import { OptionRow } from '@/components/OptionRow';
+import { ActionRows } from '@/components/overlay/ActionRows';
 import { Sheet } from '@/components/overlay/Sheet';
 import { RiskBadge } from '@/components/risk/RiskBadge';
 import type { CatalogApp } from '@/types/app';
@@ -21,7 +21,7 @@ export function AppOptionsSheet({ app, onOpenDetails, onDismiss }: AppOptionsShe
   const content = useAppRowContent(app);
   const appActions = useAppActions(app, t('apps.actions.openSystemSettings'));
   const actions = [
-    { icon: Info, label: t('apps.actions.details'), onPress: onOpenDetails },
+    { icon: Info, label: t('apps.actions.details'), isAvailable: true, onPress: onOpenDetails },
     ...appActions,
   ];
   return (
@@ -30,17 +30,7 @@ export function AppOptionsSheet({ app, onOpenDetails, onDismiss }: AppOptionsShe
       header={<RowContent {...content} badge={<RiskBadge risk={app.risk} />} />}
       onDismiss={onDismiss}
     >
-      {actions.map(({ icon, label, onPress }) => (
-        <OptionRow
-          key={label}
-          icon={icon}
-          label={label}
-          onPress={() => {
-            onDismiss();
-            onPress();
-          }}
-        />
-      ))}
+      <ActionRows actions={actions} onDismiss={onDismiss} />
     </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
+import { CaptionRow } from '@/components/list/CaptionRow';
 import { CardList } from '@/components/list/CardList';
 import { BottomBar, ScrollContent } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -17,7 +18,6 @@ import type { ScreenProps } from '@/types/navigation';
 
 import { SyncFailureCallout } from './BackupCallouts';
 import { BackupsBoundary } from './BackupsBoundary';
-import { CaptionRow } from './CaptionRow';
 import { ChecklistRow, type ChecklistKind } from './ChecklistRow';
 import { getStem } from './getStem';
 import { useFormatTotalSize } from './useFormatTotalSize';

@@ -3,6 +3,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, NoMatchesState } from '@/components/EmptyState';
+import { CaptionRow } from '@/components/list/CaptionRow';
 import { CardList } from '@/components/list/CardList';
 import { ScrollContent } from '@/components/Screen';
 import { SelectableRow } from '@/components/selection/SelectableRow';
@@ -14,7 +15,6 @@ import type { BackupEntry } from '@/types/backup';
 
 import { LeftoversCallout, SyncFailureCallout } from './BackupCallouts';
 import { BackupsSummaryCard } from './BackupsSummaryCard';
-import { CaptionRow } from './CaptionRow';
 import { getStem } from './getStem';
 import { useBackupRowContent } from './useBackupRowContent';
 import { useFormatTotalSize } from './useFormatTotalSize';

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Callout } from '@/components/Callout';
 import { RowContent } from '@/components/list/RowContent';
+import { ActionRows } from '@/components/overlay/ActionRows';
 import { Sheet } from '@/components/overlay/Sheet';
 import { SPACING } from '@/config/theme';
 import { useFormatters } from '@/providers/useFormatters';
 import type { BackupEntry } from '@/types/backup';
 
-import { ActionRows } from './ActionRows';
 import { STATE_APPEARANCE } from './BackupStateBadge';
 import { useBackupActions } from './useBackupActions';
 import { useBackupRowContent } from './useBackupRowContent';

@@ -9,10 +9,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
+import { ActionRows, type SheetAction } from '@/components/overlay/ActionRows';
 import { Sheet } from '@/components/overlay/Sheet';
 import { useBackupStore, useStores } from '@/providers/StoresProvider';
 
-import { ActionRows, type SheetAction } from './ActionRows';
 import { getStem } from './getStem';
 
 /** The overflow button and its sheet. */

@@ -8,11 +8,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
+import type { SheetAction } from '@/components/overlay/ActionRows';
 import { getBackupActions } from '@/domain/backup/entries';
 import { useBackupStore, useStores } from '@/providers/StoresProvider';
 import type { BackupEntry } from '@/types/backup';
-
-import type { SheetAction } from './ActionRows';
 
 export function useBackupActions(backup: BackupEntry): SheetAction[] {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 
+import { useIsAboutPermissionsOpen } from '@/app/navigation/useIsAboutPermissionsOpen';
 import type { ButtonProps } from '@/components/Button';
 import { Sheet } from '@/components/overlay/Sheet';
 import { summarizeJob } from '@/domain/jobs/summarizeJob';
@@ -12,7 +13,6 @@ import { JobSummaryHeader } from './JobSummaryHeader';
 import { JobSummaryItems } from './JobSummaryItems';
 import { getJobTitle } from './jobText';
 import { RunningJobItems } from './RunningJobItems';
-import { useIsAboutPermissionsOpen } from './useIsAboutPermissionsOpen';
 
 /** The progress of the running job, and then its summary. */
 export function JobSheet() {

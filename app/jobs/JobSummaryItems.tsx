@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
+import { SheetList } from '@/components/overlay/SheetList';
 import { SPACING } from '@/config/theme';
 import type { BatchJob, JobItem, JobKind } from '@/types/job';
 
 import { JobItemRow } from './JobItemRow';
 import { sortProblemsFirst } from './resultAppearance';
-import { SheetList } from './SheetList';
 import { useItemAction } from './useItemAction';
 
 const APP_ICON_SIZE = 44;

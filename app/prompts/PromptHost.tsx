@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useIsAboutPermissionsOpen } from '@/app/jobs/useIsAboutPermissionsOpen';
+import { useIsAboutPermissionsOpen } from '@/app/navigation/useIsAboutPermissionsOpen';
 import { useStores } from '@/providers/StoresProvider';
 import type { Prompt } from '@/types/prompt';
 

@@ -4,12 +4,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SheetList } from '@/app/jobs/SheetList';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Callout } from '@/components/Callout';
 import { RowContent } from '@/components/list/RowContent';
 import { Sheet } from '@/components/overlay/Sheet';
+import { SheetList } from '@/components/overlay/SheetList';
 import { SPACING } from '@/config/theme';
 import { createStyleHook } from '@/providers/useAppTheme';
 import { useFormatters } from '@/providers/useFormatters';

@@ -1,27 +1,7 @@
+import { APP_STORE_NAMES } from '@/config/appStores';
 import { getHeldSpecialAccess } from '@/domain/permissions/specialAccess';
 import type { CatalogApp } from '@/types/app';
 import type { SpecialAccessKind } from '@/types/permission';
-
-const STORE_PACKAGE_NAMES = new Set([
-  'com.amazon.venezia',
-  'com.android.vending',
-  'com.aurora.store',
-  'com.bbk.appstore',
-  'com.heytap.market',
-  'com.hihonor.appmarket',
-  'com.huawei.appmarket',
-  'com.looker.droidify',
-  'com.machiav3lli.fdroid',
-  'com.oppo.market',
-  'com.sec.android.app.samsungapps',
-  'com.vivo.appstore',
-  'com.xiaomi.market',
-  'com.xiaomi.mipicks',
-  'app.accrescent.client',
-  'org.fdroid.basic',
-  'org.fdroid.fdroid',
-  'org.fdroid.fdroid.privileged',
-]);
 
 type ReviewReason = 'NO_LAUNCHER_ICON' | 'NOT_FROM_STORE';
 
@@ -35,7 +15,7 @@ export interface ReviewCandidate {
 function getReviewReasons(app: CatalogApp): ReviewReason[] {
   const reasons: ReviewReason[] = [];
   if (!app.launchable) reasons.push('NO_LAUNCHER_ICON');
-  if (!STORE_PACKAGE_NAMES.has(app.installerPackageName ?? '')) reasons.push('NOT_FROM_STORE');
+  if (!APP_STORE_NAMES.has(app.installerPackageName ?? '')) reasons.push('NOT_FROM_STORE');
   return reasons;
 }
 

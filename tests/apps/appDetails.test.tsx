@@ -22,6 +22,11 @@ describe('App Details', () => {
     ['the last update date', { updatedAt: '2026-12-18T12:00:00.000Z' }, '18 Dec 2026'],
     ['the type', { isSystem: true }, 'System app'],
     ["the installer's name", { installerPackageName: STORE_APP.packageName }, 'Play Store'],
+    [
+      'a known store that is no longer installed',
+      { installerPackageName: 'org.fdroid.fdroid' },
+      'F-Droid',
+    ],
     ['an unknown installer', { installerPackageName: null }, 'Unknown source'],
     ['the target Android version', { targetSdkVersion: 34 }, 'Android 14'],
     ['the number of parts', { splitApkCount: 3 }, '4'],

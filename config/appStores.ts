@@ -1,0 +1,21 @@
+/** The name of each known app store, by its package name. */
+export const APP_STORE_NAMES = new Map([
+  ['app.accrescent.client', 'Accrescent'],
+  ['com.amazon.venezia', 'Amazon Appstore'],
+  ['com.android.vending', 'Google Play'],
+  ['com.aurora.store', 'Aurora Store'],
+  ['com.bbk.appstore', 'vivo App Store'],
+  ['com.heytap.market', 'OPPO App Market'],
+  ['com.hihonor.appmarket', 'HONOR App Market'],
+  ['com.huawei.appmarket', 'Huawei AppGallery'],
+  ['com.looker.droidify', 'Droid-ify'],
+  ['com.machiav3lli.fdroid', 'Neo Store'],
+  ['com.oppo.market', 'OPPO App Market'],
+  ['com.sec.android.app.samsungapps', 'Galaxy Store'],
+  ['com.vivo.appstore', 'vivo App Store'],
+  ['com.xiaomi.market', 'Xiaomi App Store'],
+  ['com.xiaomi.mipicks', 'Xiaomi GetApps'],
+  ['org.fdroid.basic', 'F-Droid Basic'],
+  ['org.fdroid.fdroid', 'F-Droid'],
+  ['org.fdroid.fdroid.privileged', 'F-Droid'],
+]);
