@@ -15,6 +15,8 @@ const RESULT_CANCELED = 0;
 const CONFIRMED_REMOVAL_TIMEOUT_MS = 10_000;
 const UNCONFIRMED_REMOVAL_TIMEOUT_MS = 1_000;
 
+let cancellationCount = 0;
+
 // A grant from inside the installer's dialog can close that dialog without a status.
 async function checkInstallAccess(): Promise<void> {
   const { canInstallPackages } = await nativeModule.getAccessFacts();
@@ -22,7 +24,12 @@ async function checkInstallAccess(): Promise<void> {
 }
 
 async function installApk(path: string, splitPaths: string[]): Promise<void> {
+  const initialCancellationCount = cancellationCount;
   await checkInstallAccess();
+  // The native cancelInstall ignores a call that precedes installApks.
+  if (cancellationCount !== initialCancellationCount) {
+    throw new AppError('INSTALL_CANCELLED', 'cancelInstall was called before the session');
+  }
   const { status, message } = await nativeModule
     .installApks([path, ...splitPaths])
     .catch((error: unknown) => {
@@ -32,6 +39,11 @@ async function installApk(path: string, splitPaths: string[]): Promise<void> {
     });
   if (status === INSTALL_STATUS.SUCCESS) return;
   throw new AppError(getInstallErrorCode(status, message), `Install status ${status}: ${message}`);
+}
+
+function cancelInstall(): Promise<void> {
+  cancellationCount += 1;
+  return nativeModule.cancelInstall();
 }
 
 async function getUpdateTimeMs(packageName: string | undefined): Promise<number | undefined> {
@@ -64,6 +76,6 @@ async function requestUninstall(packageName: string): Promise<UninstallOutcome> 
 export const installerGateway: InstallerGateway = {
   installApk: mapErrors(installApk, 'INSTALL_FAILED'),
   installApkWithIntent: mapErrors(installApkWithIntent, 'INSTALL_FAILED'),
-  cancelInstall: mapErrors(() => nativeModule.cancelInstall()),
+  cancelInstall: mapErrors(cancelInstall),
   requestUninstall: mapErrors(requestUninstall),
 };

@@ -37,6 +37,15 @@ describe('installApk', () => {
     });
   });
 
+  it('creates no session when it is cancelled during the access check', async () => {
+    const installation = packageGateway.installApk('/a.apk', []);
+    await Promise.all([
+      packageGateway.cancelInstall(),
+      expect(installation).rejects.toMatchObject({ code: 'INSTALL_CANCELLED' }),
+    ]);
+    expect(nativeModule.installApks).not.toHaveBeenCalled();
+  });
+
   it('creates no session while installs are not allowed', async () => {
     nativeModule.getAccessFacts.mockResolvedValue(createAccessFacts({ canInstallPackages: false }));
     await expect(packageGateway.installApk('/a.apk', [])).rejects.toMatchObject({
