@@ -11,6 +11,7 @@ import { mapErrors } from '../nativeErrors';
 import { accessGateway, VENDOR_LIST_PERMISSION } from './accessGateway';
 
 const QUERY_ALL_PACKAGES_PERMISSION = 'android.permission.QUERY_ALL_PACKAGES';
+const PACKAGE_REMOVED_ACTION = 'android.intent.action.PACKAGE_REMOVED';
 
 async function listApps(): Promise<AppListResult> {
   const [packages, hasQueryAllPackagesPermission, hasVendorListPermission, { ownPackageName }] =
@@ -88,9 +89,11 @@ export const packageQueryGateway: PackageQueryGateway = {
   getSpecialAccess: mapErrors(getSpecialAccess),
   getUsageStats: mapErrors(getUsageStats),
   addPackageChangeListener(listener) {
-    const subscription = nativeModule.addListener('onPackageChange', (event) =>
-      listener(event.packageName),
-    );
+    const subscription = nativeModule.addListener('onPackageChange', (event) => {
+      // During an update the package is briefly absent. PACKAGE_ADDED follows.
+      if (event.action === PACKAGE_REMOVED_ACTION && event.isReplacing) return;
+      listener(event.packageName);
+    });
     return () => subscription.remove();
   },
 };

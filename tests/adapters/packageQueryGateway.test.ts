@@ -131,12 +131,26 @@ describe('package queries', () => {
     expect(states.get(app.packageName)).toEqual({ OVERLAY: 'GRANTED', DEVICE_ADMIN: 'GRANTED' });
   });
 
+  function emitPackageChange(packageName: string, kind: 'ADDED' | 'REMOVED', isReplacing: boolean) {
+    const action = `android.intent.action.PACKAGE_${kind}`;
+    emitNativeEvent('onPackageChange', { packageName, action, isReplacing });
+  }
+
+  it('report an update only after the new version is added', () => {
+    const listener = jest.fn();
+    packageGateway.addPackageChangeListener(listener);
+    emitPackageChange('org.example.app', 'REMOVED', true);
+    expect(listener).not.toHaveBeenCalled();
+    emitPackageChange('org.example.app', 'ADDED', true);
+    expect(listener.mock.calls).toEqual([['org.example.app']]);
+  });
+
   it('report package changes until unsubscribed', () => {
     const listener = jest.fn();
     const unsubscribe = packageGateway.addPackageChangeListener(listener);
-    emitNativeEvent('onPackageChange', { packageName: 'org.example.first' });
+    emitPackageChange('org.example.first', 'REMOVED', false);
     unsubscribe();
-    emitNativeEvent('onPackageChange', { packageName: 'org.example.second' });
+    emitPackageChange('org.example.second', 'REMOVED', false);
     expect(listener.mock.calls).toEqual([['org.example.first']]);
   });
 });

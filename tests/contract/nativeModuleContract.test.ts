@@ -71,7 +71,10 @@ describe('the Kotlin module and its TypeScript declaration', () => {
       change: 'an event payload key',
       original: 'mapOf("packageName" to',
       replacement: 'mapOf("name" to',
-      expected: ['+ payload onPackageChange(name)', '- payload onPackageChange(packageName)'],
+      expected: [
+        '+ payload onPackageChange(name, action, isReplacing)',
+        '- payload onPackageChange(packageName, action, isReplacing)',
+      ],
     },
     {
       change: 'an error code',
