@@ -4,7 +4,9 @@ import { createInstance, type i18n } from 'i18next';
 
 import type { Language } from '@/types/settings';
 
+import de from './de.json';
 import en from './en.json';
+import es from './es.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -17,7 +19,7 @@ export function createI18n(language: Language): i18n {
   void instance.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: en } },
+    resources: { en: { translation: en }, es: { translation: es }, de: { translation: de } },
     initAsync: false,
     // React Native renders text, not HTML.
     interpolation: { escapeValue: false },
