@@ -1,5 +1,5 @@
 import type { BackupListing } from '@/domain/backup/listing';
-import type { AppCatalog } from '@/types/app';
+import type { AppCatalog, AppUsage } from '@/types/app';
 import type { BackupRecord } from '@/types/backup';
 import type { ErrorCode } from '@/types/errors';
 import type { DeviceInfo, PackageGateway } from '@/types/gateway';
@@ -43,6 +43,8 @@ export interface JobContext extends StorageContext {
    */
   syncBackups(retainedStems?: string[]): Promise<void>;
   getCatalog(): AppCatalog;
+  /** The last measurement, because a new one takes seconds. Empty without usage access. */
+  getMeasuredUsage(): ReadonlyMap<string, AppUsage>;
   /** Waits for the first scan of the apps, and rejects when it fails. */
   loadCatalog(): Promise<AppCatalog>;
   /** Never rejects. */

@@ -4,6 +4,7 @@ import { createBackupEntries } from '@/domain/backup/entries';
 import { getStemKey } from '@/domain/backup/paths';
 import type { BackupEntry, BackupRecord, LeftoverBackup } from '@/types/backup';
 import type { ErrorCode } from '@/types/errors';
+import type { DeviceInfo } from '@/types/gateway';
 
 import type { AppStore } from './appStore';
 import type { BackupPersistence } from './backupPersistence';
@@ -27,13 +28,14 @@ export interface BackupStoreState {
 
 interface BackupStoreDependencies {
   persistence: BackupPersistence;
+  deviceInfo: DeviceInfo;
   appStore: AppStore;
   settingsStore: SettingsStore;
   syncBackups(): Promise<void>;
 }
 
 export function createBackupStore(dependencies: BackupStoreDependencies) {
-  const { persistence, appStore, settingsStore, syncBackups } = dependencies;
+  const { persistence, deviceInfo, appStore, settingsStore, syncBackups } = dependencies;
   const { recordStore, choiceStore, setChoice } = persistence;
 
   function deriveEntries() {
@@ -42,6 +44,7 @@ export function createBackupStore(dependencies: BackupStoreDependencies) {
       records,
       choiceStore.getState().pinnedStemKeys,
       appStore.getState().catalog.appsByPackageName,
+      deviceInfo,
       new Intl.Collator(settingsStore.getState().language ?? undefined),
     );
     return { records, entries };

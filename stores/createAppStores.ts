@@ -22,6 +22,7 @@ export async function createAppStores(services: AppServices, createUuid: () => s
   const appStore = createAppStore(packageGateway, showNotice);
   const accessStore = createAccessStore(packageGateway, showNotice);
   const settingsStore = createSettingsStore({ keyValueStorage, showNotice });
+  const usageStore = createUsageStore(packageGateway, showNotice);
   const deviceInfo = await packageGateway.getDeviceInfo();
   const permissionChangeStore = createPermissionChangeStore(
     { keyValueStorage, showNotice },
@@ -37,6 +38,7 @@ export async function createAppStores(services: AppServices, createUuid: () => s
     appStore,
     accessStore,
     settingsStore,
+    usageStore,
   });
 
   const archiveActions = createArchiveActions({
@@ -65,7 +67,7 @@ export async function createAppStores(services: AppServices, createUuid: () => s
     settingsStore,
     permissionChangeStore,
     noticeStore,
-    usageStore: createUsageStore(packageGateway, showNotice),
+    usageStore,
     overlayStore: createOverlayStore(),
     iconCache: createIconCache(packageGateway),
     deviceActions: createDeviceActions({ packageGateway, showNotice, refreshDeviceState }),

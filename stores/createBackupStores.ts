@@ -18,6 +18,7 @@ import { createJobRunner } from './jobRunner';
 import { createJobStore } from './jobStore';
 import { createPromptRequester, createPromptStore } from './promptStore';
 import type { SettingsStore } from './settingsStore';
+import type { UsageStore } from './usageStore';
 
 interface BackupStoresDependencies {
   services: AppServices;
@@ -27,6 +28,7 @@ interface BackupStoresDependencies {
   appStore: AppStore;
   accessStore: AccessStore;
   settingsStore: SettingsStore;
+  usageStore: UsageStore;
 }
 
 async function loadCatalog(appStore: AppStore): Promise<AppCatalog> {
@@ -39,12 +41,13 @@ async function loadCatalog(appStore: AppStore): Promise<AppCatalog> {
 /** Hydrates the stores. The caller starts the first sync. */
 export async function createBackupStores(dependencies: BackupStoresDependencies) {
   const { services, deviceInfo, createUuid, showNotice } = dependencies;
-  const { appStore, accessStore, settingsStore } = dependencies;
+  const { appStore, accessStore, settingsStore, usageStore } = dependencies;
   const { packageGateway, systemUi, keyValueStorage } = services;
 
   const persistence = await loadBackupPersistence({ keyValueStorage, showNotice });
   const backupStore = createBackupStore({
     persistence,
+    deviceInfo,
     appStore,
     settingsStore,
     syncBackups: requestSync,
@@ -92,6 +95,11 @@ export async function createBackupStores(dependencies: BackupStoresDependencies)
       showNotice,
       requestPrompt,
       getCatalog: () => appStore.getState().catalog,
+      getMeasuredUsage() {
+        const { report } = usageStore.getState();
+        const hasUsageAccess = accessStore.getState().status?.hasUsageAccess;
+        return hasUsageAccess && report ? report.usageByPackageName : new Map();
+      },
       loadCatalog: () => loadCatalog(appStore),
       refreshPackage: (packageName) => appStore.getState().refreshPackage(packageName),
       refreshAccess: () => accessStore.getState().refreshAccess(),

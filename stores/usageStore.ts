@@ -17,6 +17,8 @@ interface UsageState {
   refreshUsage(packageNames: string[]): Promise<void>;
 }
 
+export type UsageStore = ReturnType<typeof createUsageStore>;
+
 export function createUsageStore(packageGateway: PackageGateway, showNotice: ShowNotice) {
   let latestRequestId = 0;
   return createStore<UsageState>()((set) => ({

@@ -8,8 +8,25 @@ export const BACKUP_ERROR_CODES = [
   'SPLIT_INSTALL_UNSUPPORTED',
 ] as const;
 
-/** One entry of the index that sync rebuilds from the backup directory. */
-export interface BackupRecord {
+/** What an app needs from a device. */
+export interface DeviceRequirements {
+  minSdkVersion: number;
+  targetSdkVersion: number;
+  /** Empty without native code. */
+  nativeAbis: string[];
+}
+
+/** Why a device refuses a backup, whatever is installed on it. */
+export type Incompatibility = Extract<
+  ErrorCode,
+  'INSTALL_TARGET_SDK_TOO_OLD' | 'INSTALL_MIN_SDK_TOO_NEW' | 'INSTALL_ABI_MISMATCH'
+>;
+
+/**
+ * One entry of the index that sync rebuilds from the backup directory. `nativeAbis` covers the
+ * base and split APKs.
+ */
+export interface BackupRecord extends DeviceRequirements {
   id: string;
   /** The base APK's file name without its extension. Unique among records. */
   stem: string;
@@ -41,8 +58,9 @@ export interface BackupRecord {
 }
 
 /**
- * SAVED, OUTDATED, OLDER_VERSION and NOT_INSTALLED are complete and have a manifest. OUTDATED is
- * the newest backup of an app that has since been updated; OLDER_VERSION has a newer backup.
+ * SAVED, OUTDATED, OLDER_VERSION and NOT_INSTALLED are complete, have a manifest and are compatible
+ * with this device. OUTDATED is the newest backup of an app that has since been updated;
+ * OLDER_VERSION has a newer backup.
  */
 export type BackupState =
   | 'SAVED'
@@ -50,13 +68,17 @@ export type BackupState =
   | 'OLDER_VERSION'
   | 'NOT_INSTALLED'
   | 'BASE_ONLY'
+  | 'INCOMPATIBLE'
   | 'UNCHECKED'
   | 'DAMAGED'
   | 'UNREADABLE';
 
-/** A record with the facts that depend on the installed apps and on the other records. */
+/** A record with the facts that depend on the device, its apps and the other records. */
 export interface BackupEntry extends BackupRecord {
   state: BackupState;
+  incompatibility: Incompatibility | null;
+  /** A complete backup of the installed app. */
+  isCurrent: boolean;
   isPinned: boolean;
   /** Null when the app is not installed. */
   installedVersionCode: number | null;
@@ -69,7 +91,17 @@ export interface LeftoverBackup {
   sizeBytes: number;
 }
 
+export type ExclusionReason =
+  | Incompatibility
+  | 'SYSTEM_APP'
+  | 'UNINSTALLED_HERE'
+  | 'PINNED'
+  | 'UNKNOWN_SIGNER'
+  | 'INSTALLED_VERSION'
+  | 'NOT_SUPERSEDED';
+
 export interface ChecklistEntry {
   backup: BackupEntry;
-  isPreselected: boolean;
+  /** Why the backup is not preselected. Null when it is. */
+  exclusionReason: ExclusionReason | null;
 }

@@ -1,4 +1,5 @@
 import type { IconSource } from './app';
+import type { Incompatibility } from './backup';
 import type { ErrorCode } from './errors';
 
 export const JOB_KINDS = [
@@ -25,7 +26,15 @@ export type SkipReason =
 
 /** `stem` names the backup that the summary can offer to reinstall. */
 export type JobItemResult =
-  | { status: 'SUCCEEDED'; stem?: string; apkCount?: number; isBaseOnly?: boolean }
+  | {
+      status: 'SUCCEEDED';
+      stem?: string;
+      apkCount?: number;
+      isBaseOnly?: boolean;
+      incompatibility?: Incompatibility;
+      /** Something else uninstalled the app before this job could. */
+      wasAlreadyRemoved?: boolean;
+    }
   | { status: 'SKIPPED'; reason: SkipReason; stem?: string }
   | { status: 'FAILED'; errorCode: ErrorCode; stem?: string };
 

@@ -1,5 +1,6 @@
 import type { IconSource } from './app';
 import type { ArchivePromptDefinitions } from './archive';
+import type { Incompatibility } from './backup';
 import type { ErrorCode } from './errors';
 import type { JobKind } from './job';
 import type { RiskAssessment } from './permission';
@@ -9,12 +10,16 @@ export type RestoreWarning = Extract<
   ErrorCode,
   | 'INSTALL_CONFLICT'
   | 'INSTALL_DOWNGRADE'
-  | 'INSTALL_TARGET_SDK_TOO_OLD'
-  | 'INSTALL_MIN_SDK_TOO_NEW'
-  | 'INSTALL_ABI_MISMATCH'
+  | Incompatibility
   | 'INSTALL_MISSING_SPLITS'
   | 'STORAGE_FULL'
 >;
+
+/** The `AccessStatus` flag that each access prompt asks for. */
+export const ACCESS_FLAGS = {
+  STORAGE_ACCESS: 'hasStorageAccess',
+  INSTALL_ACCESS: 'canInstallPackages',
+} as const;
 
 export interface UninstallCandidate {
   packageName: string;
@@ -35,7 +40,12 @@ export interface PromptDefinitions extends ArchivePromptDefinitions {
     answer: { action: 'OVERWRITE' | 'SKIP'; appliesToAll: boolean };
   };
   UNINSTALL_CONFIRMATION: {
-    details: { apps: UninstallCandidate[]; freedBytes: number; freedBytesAfterSaving: number };
+    details: {
+      apps: UninstallCandidate[];
+      freedBytes: number;
+      freedBytesAfterSaving: number;
+      includesAppData: boolean;
+    };
     answer: 'UNINSTALL' | 'SAVE_THEN_UNINSTALL';
   };
   DELETE_CONFIRMATION: {

@@ -11,16 +11,22 @@ import { CardList } from '@/components/list/CardList';
 import { BottomBar, ScrollContent } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { VisibilityBanner } from '@/components/VisibilityBanner';
-import { getMissingAppsChecklist, getOlderVersionsChecklist } from '@/domain/backup/checklists';
+import {
+  getMissingAppsChecklist,
+  getOlderVersionsChecklist,
+  isPreselected,
+} from '@/domain/backup/checklists';
 import { useBackupStore, useStores } from '@/providers/StoresProvider';
 import type { ChecklistEntry } from '@/types/backup';
-import type { ScreenProps } from '@/types/navigation';
+import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 import { SyncFailureCallout } from './BackupCallouts';
 import { BackupsBoundary } from './BackupsBoundary';
-import { ChecklistRow, type ChecklistKind } from './ChecklistRow';
+import { ChecklistRow } from './ChecklistRow';
 import { getStem } from './getStem';
 import { useFormatTotalSize } from './useFormatTotalSize';
+
+type ChecklistKind = RouteParams['BackupChecklist']['kind'];
 
 export function BackupChecklistScreen({ route, navigation }: ScreenProps<'BackupChecklist'>) {
   const { kind } = route.params;
@@ -60,8 +66,8 @@ function Checklist({ kind, entries }: { kind: ChecklistKind; entries: ChecklistE
   const formatTotalSize = useFormatTotalSize();
   // Only the user's choices are stored, so an untouched row follows its current preselection.
   const [choicesByStem, setChoicesByStem] = useState(() => new Map<string, boolean>());
-  const isEntrySelected = ({ backup, isPreselected }: ChecklistEntry) =>
-    choicesByStem.get(backup.stem) ?? isPreselected;
+  const isEntrySelected = (entry: ChecklistEntry) =>
+    choicesByStem.get(entry.backup.stem) ?? isPreselected(entry);
   const selectedBackups = entries.filter(isEntrySelected).map((entry) => entry.backup);
   const selectedCount = selectedBackups.length;
   const isRestore = kind === 'RESTORE_MISSING';
@@ -89,12 +95,7 @@ function Checklist({ kind, entries }: { kind: ChecklistKind; entries: ChecklistE
         items={entries}
         getKey={(entry) => entry.backup.stem}
         renderItem={(entry) => (
-          <ChecklistRow
-            kind={kind}
-            entry={entry}
-            isSelected={isEntrySelected(entry)}
-            onChange={setChoice}
-          />
+          <ChecklistRow entry={entry} isSelected={isEntrySelected(entry)} onChange={setChoice} />
         )}
         header={
           <>

@@ -39,8 +39,8 @@ function StateExplanation({ backup }: { backup: BackupEntry }) {
   const { formatDate } = useFormatters();
   const { state, verifiedAt } = backup;
   const message =
-    state === 'DAMAGED' || state === 'UNREADABLE'
-      ? t(`errors.${backup.error ?? 'UNKNOWN'}`)
+    state === 'DAMAGED' || state === 'UNREADABLE' || state === 'INCOMPATIBLE'
+      ? t(`errors.${backup.incompatibility ?? backup.error ?? 'UNKNOWN'}`)
       : t(`backups.explanation.${state}`);
   return (
     <View style={styles.explanation}>

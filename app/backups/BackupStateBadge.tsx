@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -19,6 +20,7 @@ export const STATE_APPEARANCE: Record<BackupState, { icon: IconComponent; tone: 
   OLDER_VERSION: { icon: Layers, tone: 'neutral' },
   NOT_INSTALLED: { icon: PackageOpen, tone: 'info' },
   BASE_ONLY: { icon: TriangleAlert, tone: 'warning' },
+  INCOMPATIBLE: { icon: Ban, tone: 'error' },
   UNCHECKED: { icon: CircleQuestionMark, tone: 'neutral' },
   DAMAGED: { icon: CircleX, tone: 'error' },
   UNREADABLE: { icon: FileX, tone: 'error' },

@@ -9,7 +9,7 @@ import { ButtonRow, type ButtonProps } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useIsSelecting } from '@/components/selection/useSelection';
 import { SPACING } from '@/config/theme';
-import { getMissingAppsChecklist } from '@/domain/backup/checklists';
+import { getMissingAppsChecklist, isPreselected } from '@/domain/backup/checklists';
 import { getAppsWithOutdatedBackup } from '@/domain/backup/currentBackups';
 import { useAppStore, useBackupStore, useStores } from '@/providers/StoresProvider';
 import { createStyleHook } from '@/providers/useAppTheme';
@@ -64,7 +64,7 @@ function useSuggestedActions(backups: BackupEntry[]): ButtonProps[] {
   const uninstalledPackageNames = useBackupStore((state) => state.uninstalledPackageNames);
   const outdatedCount = getAppsWithOutdatedBackup(apps, backups).length;
   const hasMissingApps = getMissingAppsChecklist(backups, uninstalledPackageNames).some(
-    (entry) => entry.isPreselected,
+    isPreselected,
   );
 
   const buttons: ButtonProps[] = [];

@@ -10,6 +10,7 @@ type StateFilter = BackupState | 'ALL';
 const FILTER_STATES: BackupState[] = [
   'DAMAGED',
   'UNREADABLE',
+  'INCOMPATIBLE',
   'OUTDATED',
   'BASE_ONLY',
   'SAVED',

@@ -6,7 +6,18 @@ import { useFormatters } from '@/providers/useFormatters';
 import type { BackupState } from '@/types/backup';
 import { sumBy } from '@/utils/sumBy';
 
-const RESTORABLE_STATES: BackupState[] = ['SAVED', 'OUTDATED', 'OLDER_VERSION', 'NOT_INSTALLED'];
+/** Each backup is in exactly one of the tile's counts. */
+const STATE_COUNT_KEYS = {
+  SAVED: 'home.backupsSaved',
+  OLDER_VERSION: 'home.backupsSaved',
+  NOT_INSTALLED: 'home.backupsSaved',
+  OUTDATED: 'home.backupsOutdated',
+  BASE_ONLY: 'home.backupsToCheck',
+  INCOMPATIBLE: 'home.backupsToCheck',
+  UNCHECKED: 'home.backupsToCheck',
+  DAMAGED: 'home.backupsToCheck',
+  UNREADABLE: 'home.backupsToCheck',
+} as const satisfies Record<BackupState, string>;
 
 /** The line below each Home tile's title. */
 export function useTileCaptions() {
@@ -22,20 +33,21 @@ export function useTileCaptions() {
       : '…',
     systemApps: isReady ? t('common.appCount', { count: systemApps.length }) : '…',
     risk: highRiskCount > 0 ? t('home.riskToReview', { count: highRiskCount }) : t('home.riskHint'),
-    backups: useBackupsCaption(),
+    backups: useBackupsCaption(isReady),
   };
 }
 
-function useBackupsCaption(): string {
+function useBackupsCaption(isCatalogReady: boolean): string {
   const { t } = useTranslation();
   const entries = useBackupStore((state) => state.entries);
-  if (entries.length === 0) return t('home.backupsHint');
+  const isSynced = useBackupStore((state) => state.syncStatus === 'READY');
+  // The states depend on the installed apps, and without a sync the files can be gone.
+  if (!isCatalogReady || !isSynced || entries.length === 0) return t('home.backupsHint');
 
-  const savedCount = entries.filter((entry) => RESTORABLE_STATES.includes(entry.state)).length;
-  const outdatedCount = entries.filter((entry) => entry.state === 'OUTDATED').length;
-  const doubtfulCount = entries.length - savedCount;
-  const parts = [t('home.backupsSaved', { count: savedCount })];
-  if (outdatedCount > 0) parts.push(t('home.backupsOutdated', { count: outdatedCount }));
-  if (doubtfulCount > 0) parts.push(t('home.backupsToCheck', { count: doubtfulCount }));
-  return parts.join(' · ');
+  return [...new Set(Object.values(STATE_COUNT_KEYS))]
+    .flatMap((key) => {
+      const count = entries.filter((entry) => STATE_COUNT_KEYS[entry.state] === key).length;
+      return count > 0 ? t(key, { count }) : [];
+    })
+    .join(' · ');
 }

@@ -25,14 +25,23 @@ export function JobItemRow({ kind, item, statusText, indicator }: JobItemRowProp
   const { t } = useTranslation();
   const { result } = item;
   const resultText = result ? getResultText(kind, result, t) : t('job.queued');
-  const isBaseOnly = result?.status === 'SUCCEEDED' && result.isBaseOnly;
+  const { isBaseOnly, incompatibility } = result?.status === 'SUCCEEDED' ? result : {};
+  const details = [statusText ?? resultText];
+  if (incompatibility) details.push(t(`errors.${incompatibility}`));
   return (
     <View accessible testID={`job-item-${item.id}`} style={styles.row}>
       <RowContent
         iconSource={item.iconSource}
         title={item.label}
-        details={[statusText ?? resultText]}
-        tags={isBaseOnly && <Badge tone="warning" label={t('backups.baseOnly')} />}
+        details={details}
+        tags={
+          (isBaseOnly || incompatibility) && (
+            <Badge
+              tone="warning"
+              label={t(incompatibility ? 'backups.state.INCOMPATIBLE' : 'backups.baseOnly')}
+            />
+          )
+        }
         trailing={indicator ?? <ResultIcon item={item} />}
       />
     </View>

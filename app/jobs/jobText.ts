@@ -40,6 +40,7 @@ export function getJobTitle(job: BatchJob, t: TFunction): string {
 export function getResultText(kind: JobKind, result: JobItemResult, t: TFunction): string {
   switch (result.status) {
     case 'SUCCEEDED': {
+      if (result.wasAlreadyRemoved) return t('job.alreadyRemoved');
       const outcome = t(`job.succeeded.${kind}`);
       const { apkCount = 1 } = result;
       return apkCount > 1 ? t('job.withParts', { outcome, count: apkCount }) : outcome;

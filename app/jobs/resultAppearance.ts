@@ -15,14 +15,14 @@ interface ResultAppearance {
 }
 
 const FAILED: ResultAppearance = { icon: CircleAlert, tone: 'error', sortIndex: 0 };
-const BASE_ONLY: ResultAppearance = { icon: TriangleAlert, tone: 'warning', sortIndex: 1 };
+const NOT_INSTALLABLE: ResultAppearance = { icon: TriangleAlert, tone: 'warning', sortIndex: 1 };
 const SKIPPED: ResultAppearance = { icon: CircleMinus, tone: 'info', sortIndex: 2 };
 const SUCCEEDED: ResultAppearance = { icon: CircleCheck, tone: 'success', sortIndex: 3 };
 
 export function getResultAppearance({ result }: JobItem): ResultAppearance {
   if (result?.status === 'FAILED') return FAILED;
   if (result?.status !== 'SUCCEEDED') return SKIPPED;
-  return result.isBaseOnly ? BASE_ONLY : SUCCEEDED;
+  return result.isBaseOnly || result.incompatibility ? NOT_INSTALLABLE : SUCCEEDED;
 }
 
 export function sortProblemsFirst(items: JobItem[]): JobItem[] {

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ConfirmDialog, type ConfirmDialogProps } from '@/components/overlay/ConfirmDialog';
+import { useAccessStore } from '@/providers/StoresProvider';
+import { ACCESS_FLAGS } from '@/types/prompt';
 
 import { getConfirmHandlers, type PromptProps } from './promptProps';
 
@@ -16,7 +19,7 @@ export function StorageAccessPrompt({ prompt }: PromptProps<'STORAGE_ACCESS'>) {
       title={t('prompt.storageAccess.title')}
       message={t('prompt.storageAccess.message')}
       confirmLabel={t('common.grant')}
-      {...getConfirmHandlers(prompt)}
+      prompt={prompt}
     />
   );
 }
@@ -29,16 +32,27 @@ export function InstallAccessPrompt({ prompt }: PromptProps<'INSTALL_ACCESS'>) {
       title={t('prompt.installAccess.title')}
       message={t('prompt.installAccess.message')}
       confirmLabel={t('common.openSettings')}
-      {...getConfirmHandlers(prompt)}
+      prompt={prompt}
     />
   );
 }
 
-function AccessDialog(dialogProps: ConfirmDialogProps) {
+type AccessDialogProps = PromptProps<keyof typeof ACCESS_FLAGS> &
+  Omit<ConfirmDialogProps, 'onConfirm' | 'onDismiss'>;
+
+function AccessDialog({ prompt, ...dialogProps }: AccessDialogProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isGranted = useAccessStore((state) => state.status?.[ACCESS_FLAGS[prompt.kind]]);
+
+  // The user can grant the access on About Permissions while this prompt is hidden.
+  useEffect(() => {
+    if (isGranted) prompt.submitAnswer('CONFIRM');
+  }, [isGranted, prompt]);
+
+  if (isGranted) return null;
   return (
-    <ConfirmDialog {...dialogProps}>
+    <ConfirmDialog {...dialogProps} {...getConfirmHandlers(prompt)}>
       <Button
         variant="text"
         label={t('common.aboutPermissions')}

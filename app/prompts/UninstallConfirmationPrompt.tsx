@@ -59,10 +59,12 @@ function UninstallEffects({
   apps,
   freedBytes,
   freedBytesAfterSaving,
+  includesAppData,
 }: PromptDetails<'UNINSTALL_CONFIRMATION'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isAllSaved = apps.every((app) => app.hasCurrentBackup);
+  const noteKey = includesAppData ? 'dataSizeNote' : 'sizeNote';
   return (
     <View style={styles.effects}>
       <Callout icon={TriangleAlert} tone="warning" message={t('prompt.uninstall.dataWarning')} />
@@ -73,7 +75,7 @@ function UninstallEffects({
         />
         <FreedSpaceRow label={t('common.uninstall')} sizeBytes={freedBytes} />
         <AppText variant="caption" color="secondary">
-          {t(isAllSaved ? 'prompt.uninstall.sizeNote' : 'prompt.uninstall.sizeNoteWithBackup')}
+          {t(isAllSaved ? `prompt.uninstall.${noteKey}` : `prompt.uninstall.${noteKey}WithBackup`)}
         </AppText>
       </View>
     </View>

@@ -1,15 +1,16 @@
 import type { InstalledApp } from '@/types/app';
 import type { BackupRecord } from '@/types/backup';
 
-import { groupByPackageName, isCompleteBackup, isRestorableBackup } from './records';
+import type { DeviceCapabilities } from './compatibility';
+import { groupByPackageName, isCompleteBackup, isInstallableBackup } from './records';
 
 export function isCurrentBackup(record: BackupRecord, app: InstalledApp): boolean {
   return (
     isCompleteBackup(record) &&
     record.packageName === app.packageName &&
     record.versionCode === app.versionCode &&
-    // An import can be another build with the same version code.
-    (!record.isImported || record.fileSizeBytes === app.sizeBytes)
+    // One version code also covers other builds, other CPUs and other sets of splits.
+    record.fileSizeBytes === app.sizeBytes
   );
 }
 
@@ -36,14 +37,15 @@ export function getAppsWithOutdatedBackup<App extends InstalledApp>(
   });
 }
 
-/** The labels of the apps that have no restorable backup once `deletedRecords` are gone. */
+/** The labels of the apps that have no installable backup once `deletedRecords` are gone. */
 export function getLastCopyLabels(
   deletedRecords: BackupRecord[],
   records: BackupRecord[],
+  device: DeviceCapabilities,
 ): string[] {
   const deletedIds = new Set(deletedRecords.map((record) => record.id));
   const remainingGroups = groupByPackageName(
-    records.filter((record) => !deletedIds.has(record.id) && isRestorableBackup(record)),
+    records.filter((record) => !deletedIds.has(record.id) && isInstallableBackup(record, device)),
   );
   const deletedGroups = groupByPackageName(
     deletedRecords.filter((record) => record.status === 'SAVED'),

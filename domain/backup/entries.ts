@@ -2,6 +2,8 @@ import { createSearchText } from '@/domain/apps/search';
 import type { IconSource, InstalledApp } from '@/types/app';
 import type { BackupEntry, BackupRecord, BackupState } from '@/types/backup';
 
+import { getIncompatibilities, type DeviceCapabilities } from './compatibility';
+import { isCurrentBackup } from './currentBackups';
 import { getStemKey, isStagingStem } from './paths';
 import { groupByPackageName, isCompleteBackup, isRestorableBackup } from './records';
 
@@ -15,14 +17,15 @@ export interface BackupActions {
 }
 
 function getBackupState(
-  record: BackupRecord,
-  installedVersionCode: number | null,
+  record: Omit<BackupEntry, 'state'>,
   newestCompleteVersionCode: number,
 ): BackupState {
+  const { installedVersionCode } = record;
   if (record.status === 'FAILED') {
     const isDamaged = record.error === 'BACKUP_DAMAGED' || record.error === 'FILE_MISSING';
     return isDamaged ? 'DAMAGED' : 'UNREADABLE';
   }
+  if (record.incompatibility) return 'INCOMPATIBLE';
   if (record.isBaseOnly) return 'BASE_ONLY';
   if (!isCompleteBackup(record)) return 'UNCHECKED';
   if (record.versionCode === installedVersionCode) return 'SAVED';
@@ -36,6 +39,7 @@ export function createBackupEntries(
   records: BackupRecord[],
   pinnedStemKeys: string[],
   appsByPackageName: ReadonlyMap<string, InstalledApp>,
+  device: DeviceCapabilities,
   collator: Intl.Collator,
 ): BackupEntry[] {
   const pinnedKeys = new Set(pinnedStemKeys);
@@ -52,14 +56,18 @@ export function createBackupEntries(
   return groups.flatMap((group) => {
     const newestCompleteVersionCode = group.find(isCompleteBackup)?.versionCode ?? 0;
     return group.map((record) => {
-      const installedVersionCode = appsByPackageName.get(record.packageName)?.versionCode ?? null;
-      return {
+      const app = appsByPackageName.get(record.packageName);
+      const [incompatibility = null] =
+        record.status === 'FAILED' ? [] : getIncompatibilities(record, device);
+      const entry = {
         ...record,
-        state: getBackupState(record, installedVersionCode, newestCompleteVersionCode),
+        incompatibility,
+        isCurrent: app !== undefined && isCurrentBackup(record, app),
         isPinned: pinnedKeys.has(getStemKey(record.stem)),
-        installedVersionCode,
+        installedVersionCode: app?.versionCode ?? null,
         searchText: createSearchText(record.label, record.packageName, record.stem),
       };
+      return Object.assign(entry, { state: getBackupState(entry, newestCompleteVersionCode) });
     });
   });
 }
@@ -80,11 +88,15 @@ export function getBackupActions(entry: BackupEntry, ownPackageName: string): Ba
     canReinstall: isUsable,
     canRollBack:
       isRestorableBackup(entry) &&
+      entry.incompatibility === null &&
       installedVersionCode !== null &&
       entry.versionCode < installedVersionCode &&
       entry.packageName !== ownPackageName,
     canSaveAgain:
-      installedVersionCode !== null && (!isCompleteBackup(entry) || entry.state === 'OUTDATED'),
+      installedVersionCode !== null &&
+      !entry.isCurrent &&
+      entry.state !== 'SAVED' &&
+      entry.state !== 'OLDER_VERSION',
     canVerify: entry.hasManifest && !isStagingStem(entry.stem),
     canShare: isUsable,
   };

@@ -30,6 +30,7 @@ const manifestSchema = v.object({
   versionCode: integerSchema,
   minSdkVersion: integerSchema,
   targetSdkVersion: integerSchema,
+  nativeAbis: v.array(v.string()),
   signerDigests: v.array(v.string()),
   createdAt: v.pipe(
     v.string(),

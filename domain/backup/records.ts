@@ -1,17 +1,27 @@
-import type { BackupRecord } from '@/types/backup';
+import type { BackupRecord, DeviceRequirements } from '@/types/backup';
 import type { ErrorCode } from '@/types/errors';
 import type { ApkInfo } from '@/types/gateway';
 import { sumBy } from '@/utils/sumBy';
 
+import {
+  getDeviceRequirements,
+  getIncompatibilities,
+  type DeviceCapabilities,
+} from './compatibility';
 import type { BackupManifest } from './manifest';
 
 export type RecordIdentity = Pick<BackupRecord, 'id' | 'stem' | 'filePath' | 'fingerprint'>;
 
 /** What is known about a backup without reading it. */
-export type FileFacts = Pick<
-  BackupRecord,
-  'label' | 'fileSizeBytes' | 'createdAt' | 'splitApkCount'
->;
+export interface FileFacts extends Pick<BackupRecord, 'label' | 'fileSizeBytes' | 'createdAt'> {
+  splitFileNames: string[];
+}
+
+const UNKNOWN_REQUIREMENTS: DeviceRequirements = {
+  minSdkVersion: 0,
+  targetSdkVersion: 0,
+  nativeAbis: [],
+};
 
 export function createManifestRecord(
   identity: RecordIdentity,
@@ -20,6 +30,10 @@ export function createManifestRecord(
 ): BackupRecord {
   return {
     ...identity,
+    ...getDeviceRequirements(
+      manifest,
+      manifest.splits.map((split) => split.fileName),
+    ),
     packageName: manifest.packageName,
     label: manifest.label.trim() || manifest.packageName,
     versionName: manifest.versionName,
@@ -41,12 +55,13 @@ export function createManifestRecord(
 /** The record of a backup without a trusted manifest. A null `apkInfo` makes it unreadable. */
 export function createUncheckedRecord(
   identity: RecordIdentity,
-  fileFacts: FileFacts,
+  { splitFileNames, ...fileFacts }: FileFacts,
   apkInfo: ApkInfo | null,
 ): BackupRecord {
   return {
     ...identity,
     ...fileFacts,
+    ...getDeviceRequirements(apkInfo ?? UNKNOWN_REQUIREMENTS, splitFileNames),
     packageName: apkInfo?.packageName ?? '',
     label: apkInfo?.label ?? fileFacts.label,
     versionName: apkInfo?.versionName ?? '',
@@ -54,7 +69,8 @@ export function createUncheckedRecord(
     sourceWasSystem: false,
     status: apkInfo ? 'SAVED' : 'FAILED',
     error: apkInfo ? null : 'APK_UNREADABLE',
-    isBaseOnly: apkInfo !== null && apkInfo.requiresSplits && fileFacts.splitApkCount === 0,
+    splitApkCount: splitFileNames.length,
+    isBaseOnly: apkInfo !== null && apkInfo.requiresSplits && splitFileNames.length === 0,
     hasManifest: false,
     isImported: false,
     verifiedAt: null,
@@ -72,6 +88,10 @@ export function createFailedRecord(record: BackupRecord, error: ErrorCode): Back
 /** No fault is known and no split is missing. The backup can still lack checksums. */
 export function isRestorableBackup(record: BackupRecord): boolean {
   return record.status === 'SAVED' && !record.isBaseOnly;
+}
+
+export function isInstallableBackup(record: BackupRecord, device: DeviceCapabilities): boolean {
+  return isRestorableBackup(record) && getIncompatibilities(record, device).length === 0;
 }
 
 export function isCompleteBackup(record: BackupRecord): boolean {

@@ -15,7 +15,7 @@ export interface ExtractedApk extends FileDigest {
 export interface IdentifiedApks {
   base: ExtractedApk;
   splits: ExtractedApk[];
-  apkInfo: Omit<ApkInfo, 'requestedPermissions' | 'nativeAbis'>;
+  apkInfo: Omit<ApkInfo, 'requestedPermissions'>;
 }
 
 async function assertIsApk(context: JobContext, { name, path }: ExtractedApk): Promise<void> {

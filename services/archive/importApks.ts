@@ -1,5 +1,6 @@
 import { haveSameDigests, type BackupManifest } from '@/domain/backup/manifest';
 import type { StagingPaths } from '@/domain/backup/paths';
+import { createBackupResult } from '@/domain/jobs/jobResults';
 import type { FileDigest } from '@/types/gateway';
 import type { JobItemResult } from '@/types/job';
 import { sumBy } from '@/utils/sumBy';
@@ -112,6 +113,7 @@ async function stageImport(
       versionCode: apkInfo.versionCode,
       minSdkVersion: apkInfo.minSdkVersion,
       targetSdkVersion: apkInfo.targetSdkVersion,
+      nativeAbis: apkInfo.nativeAbis,
       signerDigests: apkInfo.signerDigests,
       origin: 'IMPORT',
       sourceWasSystem: manifest?.sourceWasSystem ?? false,
@@ -129,6 +131,5 @@ export async function importApks(
     stageImport(context, staging, source),
   );
   if (!stagedBackup) return { status: 'SKIPPED', reason: 'ALREADY_SAVED' };
-  const { splitApkCount, isBaseOnly } = await commitStagedBackup(context, stagedBackup);
-  return { status: 'SUCCEEDED', apkCount: splitApkCount + 1, isBaseOnly };
+  return createBackupResult(await commitStagedBackup(context, stagedBackup), context.deviceInfo);
 }

@@ -43,7 +43,7 @@ export async function planDeletion(context: JobContext, stems: string[]): Promis
   const answer = await context.requestPrompt('DELETE_CONFIRMATION', {
     labels: items.map((item) => item.label),
     totalBytes: sumBy(items, (item) => item.sizeBytes),
-    lastCopyLabels: getLastCopyLabels(records, backupIndex.getRecords()),
+    lastCopyLabels: getLastCopyLabels(records, backupIndex.getRecords(), context.deviceInfo),
   });
   if (!answer) return null;
 

@@ -10,6 +10,7 @@ import {
 import type { BackupManifest } from '@/domain/backup/manifest';
 import {
   getBackupPaths,
+  getFileName,
   getStagedManifestPath,
   getStagingPaths,
   getStagingStem,
@@ -33,7 +34,7 @@ function getFileFacts(base: DirectoryEntry, splits: DirectoryEntry[]): FileFacts
     label: base.relativePath,
     fileSizeBytes: sumBy([base, ...splits], (entry) => entry.sizeBytes),
     createdAt: new Date(base.modifiedAtMs).toISOString(),
-    splitApkCount: splits.length,
+    splitFileNames: splits.map((split) => getFileName(split.relativePath)),
   };
 }
 
@@ -107,7 +108,7 @@ export async function loadStagingRecord(
     label: targetStem,
     fileSizeBytes: sizeBytes,
     createdAt: new Date(modifiedAtMs).toISOString(),
-    splitApkCount: 0,
+    splitFileNames: [],
   };
   const record = manifest
     ? createManifestRecord(identity, manifest, null)

@@ -1,6 +1,7 @@
 import { getAppsWithoutCurrentBackup } from '@/domain/backup/currentBackups';
 import { isRestorableBackup } from '@/domain/backup/records';
 import { createAppJobItem } from '@/domain/jobs/jobItems';
+import { createBackupResult } from '@/domain/jobs/jobResults';
 import type { AppCatalog, InstalledApp } from '@/types/app';
 import type { BackupRecord } from '@/types/backup';
 import type { JobItem, JobItemResult } from '@/types/job';
@@ -53,7 +54,7 @@ async function backUpApp(
     if (action === 'KEEP_BOTH') replacedRecord = null;
   }
   const record = await saveApp(context, snapshot, { includesSplits, replacedRecord });
-  return { status: 'SUCCEEDED', apkCount: record.splitApkCount + 1, isBaseOnly: record.isBaseOnly };
+  return createBackupResult(record, context.deviceInfo);
 }
 
 async function createItem(context: JobContext, packageName: string, includesSplits: boolean) {

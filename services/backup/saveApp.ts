@@ -1,3 +1,4 @@
+import { AppError } from '@/domain/appError';
 import type { StagingPaths } from '@/domain/backup/paths';
 import { isRestorableBackup } from '@/domain/backup/records';
 import type { BackupRecord } from '@/types/backup';
@@ -31,12 +32,6 @@ export function canReplaceWithoutPrompt(record: BackupRecord): boolean {
   return record.hasManifest && !isRestorableBackup(record);
 }
 
-/** Older Android releases install a base APK without the splits that it requires. */
-async function requiresSplits({ packageGateway }: JobContext, basePath: string) {
-  const apkInfo = await packageGateway.readApkInfo(basePath, { includesSigners: false });
-  return apkInfo?.requiresSplits ?? false;
-}
-
 async function stageApp(
   context: JobContext,
   staging: StagingPaths,
@@ -62,9 +57,11 @@ async function stageApp(
     stageApks(staging, { base, splits }, (bytes) => context.reportProgress('COPYING', bytes)),
   );
 
+  const apkInfo = await packageGateway.readApkInfo(staging.basePath, { includesSigners: false });
+  if (!apkInfo) throw new AppError('APK_UNREADABLE', `Android cannot parse ${apkFiles.base.path}.`);
+  // Older Android releases install a base APK without the splits that it requires.
   const isBaseOnly =
-    splitFiles.length === 0 &&
-    (apkFiles.splits.length > 0 || (await requiresSplits(context, staging.basePath)));
+    splitFiles.length === 0 && (apkFiles.splits.length > 0 || apkInfo.requiresSplits);
   const version = getAppVersion(snapshot);
   return {
     staging,
@@ -76,6 +73,7 @@ async function stageApp(
       versionName: app.versionName,
       minSdkVersion: app.minSdkVersion,
       targetSdkVersion: app.targetSdkVersion,
+      nativeAbis: apkInfo.nativeAbis,
       origin: 'DEVICE',
       sourceWasSystem: app.isSystem,
       isBaseOnly,

@@ -3,6 +3,7 @@ import type { BackupManifest } from '@/domain/backup/manifest';
 import { getBackupPaths, getSplitPath, getStemKey, isStagingStem } from '@/domain/backup/paths';
 import { createFailedRecord } from '@/domain/backup/records';
 import { createBackupJobItem } from '@/domain/jobs/jobItems';
+import { createBackupResult } from '@/domain/jobs/jobResults';
 import type { BackupRecord } from '@/types/backup';
 import type { JobItemResult } from '@/types/job';
 
@@ -88,10 +89,9 @@ export async function assertBackupUnchanged(
 }
 
 async function verifyItem(context: JobContext, stem: string): Promise<JobItemResult> {
-  const { manifest } = await verifyBackup(context, stem);
+  const { record, manifest } = await verifyBackup(context, stem);
   if (!manifest) return { status: 'SKIPPED', reason: 'NO_MANIFEST' };
-  const { splits, isBaseOnly } = manifest;
-  return { status: 'SUCCEEDED', apkCount: splits.length + 1, isBaseOnly };
+  return createBackupResult(record, context.deviceInfo);
 }
 
 export async function planVerification(

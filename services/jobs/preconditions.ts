@@ -1,7 +1,26 @@
 import { AppError, getErrorCode } from '@/domain/appError';
 import { getRequiredSpaceBytes } from '@/domain/backup/space';
+import { ACCESS_FLAGS } from '@/types/prompt';
 
 import type { JobContext } from '../jobContext';
+
+/** Explains the access and opens its settings page. False when the user dismisses the prompt. */
+export async function requestAccess(
+  context: JobContext,
+  kind: keyof typeof ACCESS_FLAGS,
+): Promise<boolean> {
+  const { packageGateway } = context;
+  // The prompt confirms itself when the access store reports the access as granted.
+  await context.refreshAccess();
+  if (!(await context.requestPrompt(kind, null))) return false;
+  // The prompt links to About Permissions, where the user can grant the access.
+  if (!(await packageGateway.getAccessStatus())[ACCESS_FLAGS[kind]]) {
+    if (kind === 'STORAGE_ACCESS') await packageGateway.requestStorageAccess();
+    else await packageGateway.openSettingsPage({ kind: 'UNKNOWN_SOURCES' });
+  }
+  await context.refreshAccess();
+  return true;
+}
 
 /**
  * Syncs the index, after asking for storage access if it is missing. False when the user
@@ -17,9 +36,7 @@ export async function prepareBackupStorage(
   } catch (error) {
     if (getErrorCode(error) !== 'STORAGE_DENIED') throw error;
   }
-  if (!(await context.requestPrompt('STORAGE_ACCESS', null))) return false;
-  await context.packageGateway.requestStorageAccess();
-  await context.refreshAccess();
+  if (!(await requestAccess(context, 'STORAGE_ACCESS'))) return false;
   await context.syncBackups(retainedStems);
   return true;
 }

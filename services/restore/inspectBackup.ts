@@ -24,8 +24,7 @@ export async function inspectBackup(
 
   // Android cannot parse an APK whose minimum SDK is above its own, so only the manifest tells.
   if (manifest && manifest.minSdkVersion > deviceInfo.sdkVersion) {
-    const unknownFacts = { requestedPermissions: [], requiresSplits: false, nativeAbis: [] };
-    return { ...backup, apkInfo: { ...manifest, ...unknownFacts } };
+    return { ...backup, apkInfo: { ...manifest, requestedPermissions: [], requiresSplits: false } };
   }
   backupIndex.putRecord(createFailedRecord(backup.record, 'APK_UNREADABLE'));
   throw new AppError('APK_UNREADABLE', `Android cannot parse ${basePath}.`);

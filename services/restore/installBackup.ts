@@ -4,6 +4,7 @@ import type { InstalledApp } from '@/types/app';
 import { assertBackupUnchanged } from '../backup/verifyBackup';
 import type { JobContext } from '../jobContext';
 import type { InspectedBackup } from './inspectBackup';
+import { requestAccess } from '../jobs/preconditions';
 
 /** Explains the block and opens the unknown-sources page. Rejects with INSTALL_BLOCKED. */
 export type RequestInstallAccess = () => Promise<void>;
@@ -13,13 +14,9 @@ export function createInstallAccessRequester(context: JobContext): RequestInstal
   const { packageGateway } = context;
   let hasAsked = false;
   return async () => {
-    const isConfirmed = !hasAsked && (await context.requestPrompt('INSTALL_ACCESS', null));
+    const isConfirmed = !hasAsked && (await requestAccess(context, 'INSTALL_ACCESS'));
     hasAsked = true;
-    if (isConfirmed) {
-      await packageGateway.openSettingsPage({ kind: 'UNKNOWN_SOURCES' });
-      await context.refreshAccess();
-      if ((await packageGateway.getAccessStatus()).canInstallPackages) return;
-    }
+    if (isConfirmed && (await packageGateway.getAccessStatus()).canInstallPackages) return;
     throw new AppError('INSTALL_BLOCKED', 'This app is not allowed to request installs.');
   };
 }

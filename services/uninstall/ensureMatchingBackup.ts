@@ -1,7 +1,7 @@
 import { AppError, getErrorCode } from '@/domain/appError';
+import { isTargetSdkTooOld } from '@/domain/backup/compatibility';
 import { isCurrentBackup } from '@/domain/backup/currentBackups';
 import { haveSameDigests } from '@/domain/backup/manifest';
-import { isTargetSdkTooOld } from '@/domain/backup/restoreWarnings';
 import type { FileDigest } from '@/types/gateway';
 
 import { findOverwriteTarget } from '../backup/chooseStem';

@@ -1,14 +1,13 @@
 import { AppError } from '@/domain/appError';
-import { canUninstallApp, getAppIconSource } from '@/domain/apps/appFacts';
+import { canUninstallApp } from '@/domain/apps/appFacts';
 import { getAppsWithoutCurrentBackup, isCurrentBackup } from '@/domain/backup/currentBackups';
-import { groupByPackageName, isRestorableBackup } from '@/domain/backup/records';
-import { isTargetSdkTooOld } from '@/domain/backup/restoreWarnings';
+import { groupByPackageName, isInstallableBackup } from '@/domain/backup/records';
 import { createAppJobItem } from '@/domain/jobs/jobItems';
+import { getUninstallPreview } from '@/domain/jobs/uninstallPreview';
 import type { InstalledApp } from '@/types/app';
 import type { BackupRecord } from '@/types/backup';
 import type { JobItemResult } from '@/types/job';
-import type { PromptAnswer, PromptDetails } from '@/types/prompt';
-import { sumBy } from '@/utils/sumBy';
+import type { PromptAnswer } from '@/types/prompt';
 
 import { assertBackupUnchanged } from '../backup/verifyBackup';
 import type { JobContext, JobPlan } from '../jobContext';
@@ -49,8 +48,8 @@ async function preparePlainUninstall(
   const app = await context.packageGateway.getApp(packageName);
   if (!app) return null;
   await assertUninstallable(context, app);
-  const backup =
-    backups.find((record) => isCurrentBackup(record, app)) ?? backups.find(isRestorableBackup);
+  const candidates = backups.filter((record) => isInstallableBackup(record, context.deviceInfo));
+  const backup = candidates.find((record) => isCurrentBackup(record, app)) ?? candidates[0];
   return { stem: backup?.stem };
 }
 
@@ -66,7 +65,9 @@ function createUninstallPlan(
   async function completeRemoval(packageName: string): Promise<JobItemResult> {
     context.setUninstalledHere(packageName, true);
     await context.refreshPackage(packageName);
-    return { status: 'SUCCEEDED', stem: preparedByPackageName.get(packageName)?.stem };
+    const prepared = preparedByPackageName.get(packageName);
+    if (!prepared) return { status: 'SUCCEEDED', wasAlreadyRemoved: true };
+    return { status: 'SUCCEEDED', stem: prepared.stem };
   }
 
   return {
@@ -84,34 +85,12 @@ function createUninstallPlan(
         ? completeRemoval(id)
         : { status: 'SKIPPED', reason: 'DECLINED' };
     },
-    // Some uninstallers return before the package is gone.
+    // Some uninstallers return before the package is gone, and another app can remove it too.
     async reviewItem({ id, result }) {
-      if (result?.status === 'SUCCEEDED' || !preparedByPackageName.has(id)) return null;
+      if (result?.status === 'SUCCEEDED') return null;
       return (await context.packageGateway.getApp(id)) ? null : completeRemoval(id);
     },
     planRetry: planUninstall,
-  };
-}
-
-function getConfirmationDetails(
-  apps: InstalledApp[],
-  records: BackupRecord[],
-  sdkVersion: number,
-): PromptDetails<'UNINSTALL_CONFIRMATION'> {
-  const unsavedApps = new Set(getAppsWithoutCurrentBackup(apps, records));
-  const isRefused = (app: InstalledApp) => isTargetSdkTooOld(app.targetSdkVersion, sdkVersion);
-  // A new backup uses the APK size again, and an app that cannot be reinstalled is kept.
-  const freeingApps = apps.filter((app) => !unsavedApps.has(app) && !isRefused(app));
-  return {
-    apps: apps.map((app) => ({
-      packageName: app.packageName,
-      label: app.label,
-      iconSource: getAppIconSource(app),
-      hasCurrentBackup: !unsavedApps.has(app),
-      restoreWarning: isRefused(app) ? 'INSTALL_TARGET_SDK_TOO_OLD' : null,
-    })),
-    freedBytes: sumBy(apps, (app) => app.sizeBytes),
-    freedBytesAfterSaving: sumBy(freeingApps, (app) => app.sizeBytes),
   };
 }
 
@@ -140,7 +119,12 @@ export async function planUninstall(
     () => backupIndex.getRecords(),
     () => [],
   );
-  const details = getConfirmationDetails(apps, records, deviceInfo.sdkVersion);
+  const details = getUninstallPreview(
+    apps,
+    records,
+    context.getMeasuredUsage(),
+    deviceInfo.sdkVersion,
+  );
   const kind = await context.requestPrompt('UNINSTALL_CONFIRMATION', details);
   if (kind === null) return null;
   if (kind === 'SAVE_THEN_UNINSTALL') {

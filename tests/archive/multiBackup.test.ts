@@ -147,7 +147,7 @@ describe('importing a multi-backup archive', () => {
   it('keeps a backup that needs a newer Android, from its manifest', async () => {
     const { file } = await exportApps([{ ...NOTES, minSdkVersion: 34 }, CLOCK]);
     const stores = await importFile(file, { sdkVersion: 30 });
-    expect(stores.getEntry(NOTES_STEM)).toMatchObject({ label: 'Notes', state: 'NOT_INSTALLED' });
+    expect(stores.getEntry(NOTES_STEM)).toMatchObject({ label: 'Notes', state: 'INCOMPATIBLE' });
   });
 
   it('reads an archive that was packed again inside a directory on macOS', async () => {

@@ -31,6 +31,16 @@ describe('storage access prompt', () => {
     expect(screen.getByText('1 selected')).toBeOnTheScreen();
   });
 
+  it('continues the backup after access is granted on About Permissions', async () => {
+    const device = await openStoragePrompt();
+    await pressButton('About Permissions');
+    await pressButton(/^Grant/);
+    await actAndSettle(device.prompts.confirm);
+    await pressHardwareBack();
+    expect(getHeading('1 saved')).toBeOnTheScreen();
+    expect(device.prompts.history).toHaveLength(1);
+  });
+
   it('opens About Permissions, and asks again after Back', async () => {
     await openStoragePrompt();
     await pressButton('About Permissions');
@@ -65,6 +75,15 @@ describe('install access prompt', () => {
     expect(getHeading('0 reinstalled, 1 failed')).toBeOnTheScreen();
     await pressButton('Open settings');
     expect(device.prompts.history.at(-1)).toEqual({ kind: 'UNKNOWN_SOURCES' });
+  });
+
+  it('continues the reinstall after installs are allowed on About Permissions', async () => {
+    const device = await openInstallPrompt();
+    await pressButton('About Permissions');
+    await pressButton(/^Grant.*install/i);
+    await pressHardwareBack();
+    expect(getHeading('1 reinstalled')).toBeOnTheScreen();
+    expect(device.prompts.history.filter(({ kind }) => kind === 'UNKNOWN_SOURCES')).toHaveLength(1);
   });
 
   it('hides the running job for About Permissions, and returns on top of it', async () => {

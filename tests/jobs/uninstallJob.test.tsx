@@ -56,6 +56,27 @@ describe('uninstall confirmation', () => {
     expect(screen.getByText(/Sizes don't include app data/)).toBeOnTheScreen();
   });
 
+  it('includes app data in the freed space once the Uninstaller has measured it', async () => {
+    await renderApp({ apps: [{ ...ALPHA, dataBytes: 90_000_000 }], hasUsageAccess: true });
+    await pressTestId('home-tile-uninstaller');
+    await pressButton('Select All');
+    await pressButton('Uninstall (1)');
+    expect(screen.getAllByText(/^Frees/).map((text) => text.props.children)).toEqual([
+      'Frees 90.0 MB',
+      'Frees 100.0 MB',
+    ]);
+    expect(screen.getByText(/^Sizes include app data/)).toBeOnTheScreen();
+  });
+
+  it('calls an app that was removed meanwhile neither kept nor saved', async () => {
+    const device = await renderApp({ apps: APPS });
+    await openUninstallConfirmation([ALPHA]);
+    await actAndSettle(() => device.removeApp(ALPHA.packageName));
+    await pressButton('Save, then uninstall');
+    expect(getHeading('1 removed, 0 kept')).toBeOnTheScreen();
+    expect(getJobRow(ALPHA).getByText(/^Already uninstalled/)).toBeOnTheScreen();
+  });
+
   it('names only the search results after Select All', async () => {
     const otherApps = Array.from({ length: 48 }, (_, index) => ({ packageName: `net.a${index}` }));
     await renderApp({ apps: [ALPHA, BETA, ...otherApps] });

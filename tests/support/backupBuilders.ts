@@ -13,6 +13,9 @@ export function createBackupRecord(overrides: Partial<BackupRecord> = {}): Backu
     label: 'Example',
     versionName: `${versionCode}.0`,
     versionCode,
+    minSdkVersion: 24,
+    targetSdkVersion: 35,
+    nativeAbis: [],
     filePath: `/storage/emulated/0/Sparekeep/${stem}.apk`,
     fileSizeBytes: 10_000_000,
     createdAt: '2027-01-01T12:00:00.000Z',
@@ -40,6 +43,7 @@ export function createEntries(
     records.map(createBackupRecord),
     pinnedStems,
     appsByPackageName,
+    { sdkVersion: 35, supportedAbis: ['arm64-v8a'] },
     collator,
   );
 }

@@ -1,4 +1,8 @@
-import { getMissingAppsChecklist, getOlderVersionsChecklist } from '@/domain/backup/checklists';
+import {
+  getMissingAppsChecklist,
+  getOlderVersionsChecklist,
+  isPreselected,
+} from '@/domain/backup/checklists';
 import type { BackupRecord, ChecklistEntry } from '@/types/backup';
 
 import { createEntries } from '../../support/backupBuilders';
@@ -8,7 +12,7 @@ const DAMAGED = { status: 'FAILED', error: 'BACKUP_DAMAGED' } as const;
 
 function getSelectionByVersion(checklist: ChecklistEntry[]) {
   return Object.fromEntries(
-    checklist.map(({ backup, isPreselected }) => [backup.versionCode, isPreselected]),
+    checklist.map((entry) => [entry.backup.versionCode, isPreselected(entry)]),
   );
 }
 
@@ -28,6 +32,12 @@ describe('getMissingAppsChecklist', () => {
       { versionCode: 2, isBaseOnly: true },
       { versionCode: 3, ...DAMAGED },
     ]);
+
+    expect(getSelectionByVersion(getMissingAppsChecklist(entries, []))).toEqual({ 1: true });
+  });
+
+  it('prefers a compatible backup to a newer one that needs a newer Android', () => {
+    const entries = createEntries([{ versionCode: 1 }, { versionCode: 2, minSdkVersion: 36 }]);
 
     expect(getSelectionByVersion(getMissingAppsChecklist(entries, []))).toEqual({ 1: true });
   });
@@ -71,6 +81,7 @@ describe('getOlderVersionsChecklist', () => {
     ['base-only', { isBaseOnly: true }],
     ['unchecked', { hasManifest: false, verifiedAt: null }],
     ['unverified', { verifiedAt: null }],
+    ['for another CPU', { nativeAbis: ['x86'] }],
     ['imported', { isImported: true }],
     ['from another signer', { signerDigests: ['other'] }],
   ])('retains the next backup when the newest is %s', (_description, newestChanges) => {

@@ -68,7 +68,7 @@ describe('getAppsWithoutCurrentBackup', () => {
     ['of another version', { versionCode: 6 }],
     ['without its splits', { isBaseOnly: true }],
     ['without a manifest', { hasManifest: false }],
-    ['imported from another build', { isImported: true, fileSizeBytes: 1 }],
+    ['of another build or set of splits', { fileSizeBytes: 1 }],
   ])('does not count a backup %s', (_description, changes) => {
     const record = createBackupRecord({ versionCode: 5, ...changes });
 

@@ -1,4 +1,4 @@
-import { isTargetSdkTooOld } from '@/domain/backup/restoreWarnings';
+import { isTargetSdkTooOld } from '@/domain/backup/compatibility';
 
 describe('isTargetSdkTooOld', () => {
   it.each([
