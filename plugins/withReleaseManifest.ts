@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { withDangerousMod, XML, type ConfigPlugin } from 'expo/config-plugins';
+import { AndroidConfig, withFinalizedMod, XML, type ConfigPlugin } from 'expo/config-plugins';
 
 // Debug builds need these to reach Metro and to draw the performance monitor. `blockedPermissions`
 // in app.json would remove them from every build type.
@@ -16,14 +16,34 @@ function createRemovalMarker(name: string) {
   return { $: { 'android:name': name, 'tools:node': 'remove' } };
 }
 
-/** Writes the release build type's manifest, which has the highest priority in the merge. */
+/**
+ * Omits the intent filter of expo-dev-client's URL scheme, which Expo CLI needs in the main manifest.
+ * The merger does not match intent filters, so the whole activity is replaced.
+ */
+async function createReleaseActivity(mainManifestPath: string) {
+  const mainManifest = await AndroidConfig.Manifest.readAndroidManifestAsync(mainManifestPath);
+  const activity = AndroidConfig.Manifest.getMainActivityOrThrow(mainManifest);
+  return {
+    ...activity,
+    $: { ...activity.$, 'tools:node': 'replace' },
+    'intent-filter': activity['intent-filter']?.filter(
+      ({ data }) => !data?.some(({ $ }) => $['android:scheme']?.startsWith('exp+')),
+    ),
+  };
+}
+
+/**
+ * Writes the release build type's manifest, which has the highest priority in the merge. A finalized
+ * mod runs after the main manifest has been written.
+ */
 const withReleaseManifest: ConfigPlugin = (config) =>
-  withDangerousMod(config, [
+  withFinalizedMod(config, [
     'android',
     async (modConfig) => {
-      const { platformProjectRoot } = modConfig.modRequest;
+      const sourceDirectory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src');
+      const mainManifestPath = path.join(sourceDirectory, 'main/AndroidManifest.xml');
       await XML.writeXMLAsync({
-        path: path.join(platformProjectRoot, 'app/src/release/AndroidManifest.xml'),
+        path: path.join(sourceDirectory, 'release/AndroidManifest.xml'),
         xml: {
           manifest: {
             $: {
@@ -31,7 +51,10 @@ const withReleaseManifest: ConfigPlugin = (config) =>
               'xmlns:tools': 'http://schemas.android.com/tools',
             },
             'uses-permission': DEBUG_ONLY_PERMISSIONS.map(createRemovalMarker),
-            application: { receiver: DEBUG_ONLY_RECEIVERS.map(createRemovalMarker) },
+            application: {
+              activity: await createReleaseActivity(mainManifestPath),
+              receiver: DEBUG_ONLY_RECEIVERS.map(createRemovalMarker),
+            },
           },
         },
       });

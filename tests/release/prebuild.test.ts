@@ -27,6 +27,10 @@ let applicationAttributes: XmlElement['$'];
 const readAppFile = (filePath: string) => readFileSync(path.join(appDirectory, filePath), 'utf8');
 const readResource = (filePath: string) =>
   readXmlRoot(path.join(appDirectory, 'src/main/res', filePath));
+const findMainActivity = (manifests: XmlElement[]) =>
+  getMergedComponents(manifests).find((component) => getName(component) === '.MainActivity') ?? {};
+const getIntentFilterChildren = (activity: XmlElement, tag: string) =>
+  getChildren(getChildren([activity], 'intent-filter'), tag);
 
 beforeAll(async () => {
   projectDirectory = createPrebuiltProject();
@@ -58,9 +62,7 @@ describe('application', () => {
   });
 
   it('allows rotation', () => {
-    const components = getMergedComponents(releaseManifests);
-    const activity = components.find((component) => getName(component) === '.MainActivity');
-    expect(activity?.$?.['android:screenOrientation']).toBe('unspecified');
+    expect(findMainActivity(releaseManifests).$?.['android:screenOrientation']).toBe('unspecified');
   });
 
   it('offers each language in the per-app language setting', async () => {
@@ -142,6 +144,28 @@ describe('privacy', () => {
       (component) => component.$?.['android:exported'] !== 'false',
     );
     expect(exportedComponents.map(getName)).toEqual(['.MainActivity']);
+  });
+});
+
+describe('launcher activity', () => {
+  it('has only the launcher intent filter in release', () => {
+    const categories = getIntentFilterChildren(findMainActivity(releaseManifests), 'category');
+    expect(categories.map(getName)).toEqual(['android.intent.category.LAUNCHER']);
+  });
+
+  it('keeps the development URL scheme in debug', async () => {
+    const activity = findMainActivity(await readSourceManifests(appDirectory, 'debug'));
+    expect(getIntentFilterChildren(activity, 'data')).toEqual([
+      { $: { 'android:scheme': 'exp+sparekeep' } },
+    ]);
+  });
+
+  it('is replaced in release by a copy with every attribute', async () => {
+    const debugActivity = findMainActivity(await readSourceManifests(appDirectory, 'debug'));
+    expect(findMainActivity(releaseManifests).$).toEqual({
+      ...debugActivity.$,
+      'tools:node': 'replace',
+    });
   });
 });
 
