@@ -60,6 +60,7 @@ function getPhase({ phase = 'BEFORE' }: FaultPoint, call: GatewayCall): CallPhas
 
 export function createFaultInjector(killProcess: () => void) {
   const faults = new Set<Fault>();
+  const rejectedReadCounts = new Map<string, number>();
   let rejectsStorageWrites = false;
 
   /** Awaits `callback` at `point`. The result resolves when a call first reaches the point. */
@@ -89,7 +90,12 @@ export function createFaultInjector(killProcess: () => void) {
     setRejectsStorageWrites(isRejecting: boolean): void {
       rejectsStorageWrites = isRejecting;
     },
+    /** Rejects the next `readCount` reads of the stored value `key`. */
+    rejectStorageReads(key: string, readCount: number): void {
+      rejectedReadCounts.set(key, readCount);
+    },
     clear(): void {
+      rejectedReadCounts.clear();
       faults.clear();
       rejectsStorageWrites = false;
     },
@@ -98,6 +104,12 @@ export function createFaultInjector(killProcess: () => void) {
   return {
     controls,
     isRejectingStorageWrites: () => rejectsStorageWrites,
+    /** Counts a read of `key`, and returns whether it is rejected. */
+    consumeReadRejection(key: string): boolean {
+      const readCount = rejectedReadCounts.get(key) ?? 0;
+      rejectedReadCounts.set(key, readCount - 1);
+      return readCount > 0;
+    },
     /** Counts `call` against each fault, and returns the actions that are due in it. */
     selectFaults(call: GatewayCall) {
       return [...faults].flatMap((fault) => {

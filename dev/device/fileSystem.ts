@@ -35,7 +35,16 @@ export function createFileSystem(
   initialNodes: FileNode[],
   onChange: () => void,
 ) {
-  const nodes = new Map(initialNodes.map((node) => [getKey(node.path), node]));
+  const nodes = new Map<string, FileNode>();
+  const childrenByParentKey = new Map<string, Map<string, FileNode>>();
+
+  function putNode(node: FileNode): void {
+    const parentKey = getKey(getParentPath(node.path));
+    const children = childrenByParentKey.get(parentKey) ?? new Map<string, FileNode>();
+    childrenByParentKey.set(parentKey, children.set(getKey(node.path), node));
+    nodes.set(getKey(node.path), node);
+  }
+  initialNodes.forEach(putNode);
 
   const getNode = (path: string) => nodes.get(getKey(path)) ?? null;
 
@@ -53,7 +62,7 @@ export function createFileSystem(
     if (node) return node.path;
     const newPath = prepareNewPath(path);
     const modifiedAtMs = getTimestampMs();
-    nodes.set(getKey(path), { path: newPath, content: null, sizeBytes: 0, modifiedAtMs });
+    putNode({ path: newPath, content: null, sizeBytes: 0, modifiedAtMs });
     return newPath;
   }
 
@@ -64,7 +73,7 @@ export function createFileSystem(
     }
     const sizeBytes = getContentSizeBytes(content);
     const storedPath = previous?.path ?? prepareNewPath(path);
-    nodes.set(getKey(path), { path: storedPath, content, sizeBytes, modifiedAtMs });
+    putNode({ path: storedPath, content, sizeBytes, modifiedAtMs });
     consumeSpace(settings, sizeBytes - (previous?.sizeBytes ?? 0));
     onChange();
   }
@@ -76,8 +85,10 @@ export function createFileSystem(
   }
 
   function listDescendants(directory: string): FileNode[] {
-    const prefix = getKey(`${directory}/`);
-    return [...nodes].filter(([key]) => key.startsWith(prefix)).map(([, node]) => node);
+    const children = [...(childrenByParentKey.get(getKey(directory))?.values() ?? [])];
+    return children.flatMap((node) =>
+      node.content ? node : [node, ...listDescendants(node.path)],
+    );
   }
 
   /** Deletes a file, or a directory with its descendants. */
@@ -86,6 +97,7 @@ export function createFileSystem(
     if (!node) return;
     for (const deleted of node.content ? [node] : [node, ...listDescendants(path)]) {
       nodes.delete(getKey(deleted.path));
+      childrenByParentKey.get(getKey(getParentPath(deleted.path)))?.delete(getKey(deleted.path));
       consumeSpace(settings, -deleted.sizeBytes);
     }
     onChange();

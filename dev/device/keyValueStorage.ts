@@ -16,13 +16,18 @@ export function createProcessStorage(
   { keyValueStorage, faults }: DeviceState,
   appProcess: AppProcess,
 ): KeyValueStorage {
+  async function prepareRead(key: string): Promise<void> {
+    await appProcess.continueIfAlive();
+    if (faults.consumeReadRejection(key)) throw new Error(`Injected read failure for ${key}`);
+  }
+
   async function prepareWrite(key: string): Promise<void> {
     await appProcess.continueIfAlive();
     if (faults.isRejectingStorageWrites()) throw new Error(`Injected write failure for ${key}`);
   }
 
   return {
-    getItem: (key) => appProcess.continueIfAlive().then(() => keyValueStorage.getItem(key)),
+    getItem: (key) => prepareRead(key).then(() => keyValueStorage.getItem(key)),
     setItem: (key, value) => prepareWrite(key).then(() => keyValueStorage.setItem(key, value)),
     removeItem: (key) => prepareWrite(key).then(() => keyValueStorage.removeItem(key)),
   };

@@ -80,9 +80,10 @@ export const queryCalls: FakeCalls<Omit<PackageQueryGateway, 'addPackageChangeLi
 
   readApkInfo(context, path, { includesSigners }) {
     const content = readContent(context, path);
+    // Damage outside the manifest fails only signature verification.
+    if (includesSigners && content.kind === 'CORRUPTED') return null;
     const apk = parseBaseApk(context, content);
-    // Damage outside the manifest fails only signature verification, so the signers are unknown.
-    return apk && toApkInfo(getApkFacts(apk, includesSigners && content.kind !== 'CORRUPTED'));
+    return apk && toApkInfo(getApkFacts(apk, includesSigners));
   },
 
   getDeviceInfo: ({ settings }) => ({
