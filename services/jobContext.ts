@@ -11,10 +11,11 @@ import type { SystemUi } from '@/types/services';
 /** The records, and the listing that they were built from. Stems match in any letter case. */
 export interface BackupIndex {
   getRecords(): BackupRecord[];
+  getPackageRecords(packageName: string): BackupRecord[];
   findRecord(stem: string): BackupRecord | undefined;
   /** The listing of the last successful sync. */
   getListing(): BackupListing;
-  /** Screens and storage receive a SAVED record at the next sync, and any other at once. */
+  /** Screens and storage receive a new fault at once, and any other change at the next sync. */
   putRecord(record: BackupRecord): void;
   /** Also removes the pin. */
   removeRecord(stem: string): void;
@@ -38,7 +39,7 @@ export interface JobContext extends StorageContext {
   reportProgress(step: JobStep, completedBytes?: number): void;
   isCancelRequested(): boolean;
   /**
-   * Recovers and syncs now, and again after each batch. The records of `retainedStems` are marked
+   * Recovers and syncs now, and again during and after the job. The records of `retainedStems` are marked
    * FILE_MISSING instead of removed, so that the job can report them.
    */
   syncBackups(retainedStems?: string[]): Promise<void>;

@@ -3,10 +3,11 @@ import { getTemporaryDirectory } from '@/domain/archive/temporaryPaths';
 import { planImport } from '@/services/archive/planImport';
 import { planShare } from '@/services/archive/planShare';
 import { writeAppList } from '@/services/archive/writeAppList';
+import { prepareBackupStorage } from '@/services/jobs/preconditions';
 import type { ArchiveActions, ShareableFile } from '@/types/archive';
 import type { DeviceInfo } from '@/types/gateway';
 import type { ShowNotice } from '@/types/notice';
-import type { AppServices } from '@/types/services';
+import type { AppServices, SystemUi } from '@/types/services';
 
 import { createSelectionAction } from './jobActions';
 import type { JobRunner } from './jobRunner';
@@ -30,11 +31,31 @@ function waitForJobEnd(jobStore: JobStore): Promise<void> {
   });
 }
 
+/**
+ * Resolves when `activity` settles or the user returns to this app. Android drops the result of an
+ * activity when it finishes the one that started it.
+ */
+function waitForReturn(systemUi: SystemUi, activity: Promise<void>): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = systemUi.addForegroundListener(endWait);
+    function endWait() {
+      unsubscribe();
+      resolve();
+    }
+    void activity.finally(endWait);
+  });
+}
+
 export function createArchiveActions(dependencies: ArchiveActionDependencies): ArchiveActions {
   const { services, deviceInfo, showNotice, jobStore, jobRunner } = dependencies;
   const { packageGateway, systemUi } = services;
   let staleFileDeletion: Promise<void> | null = null;
   let activeShareSheet: Promise<void> | null = null;
+  let isPickerOpen = false;
+
+  function showError(error: unknown) {
+    showNotice({ kind: 'ERROR', errorCode: getErrorCode(error) });
+  }
 
   // Every writer awaits this, so the deletion cannot remove a file of this launch.
   function deleteStaleTemporaryFiles(): Promise<void> {
@@ -53,12 +74,8 @@ export function createArchiveActions(dependencies: ArchiveActionDependencies): A
   async function openShareSheetAfterJob({ path, mimeType }: ShareableFile) {
     await waitForJobEnd(jobStore);
     dismissShareSummary();
-    try {
-      await systemUi.waitForForeground();
-      await systemUi.shareFile(path, mimeType);
-    } catch (error) {
-      showNotice({ kind: 'ERROR', errorCode: getErrorCode(error) });
-    }
+    await systemUi.waitForForeground();
+    await waitForReturn(systemUi, systemUi.shareFile(path, mimeType).catch(showError));
     activeShareSheet = null;
   }
 
@@ -82,13 +99,36 @@ export function createArchiveActions(dependencies: ArchiveActionDependencies): A
     },
   );
 
+  async function importPickedDocuments() {
+    const documents = await systemUi.pickDocuments();
+    if (documents.length === 0) return;
+    await jobRunner.startJob('importDocuments', async (context) => {
+      await deleteStaleTemporaryFiles();
+      return planImport(context, documents);
+    });
+  }
+
+  /** The picker opens outside any job, so that a lost result cannot block other actions. */
+  async function importBackups() {
+    if (isPickerOpen) return;
+    let hasStorageAccess = false;
+    // Storage access comes first, so that a refusal does not discard the user's selection.
+    await jobRunner.startJob('importBackups', async (context) => {
+      hasStorageAccess = await prepareBackupStorage(context);
+      return null;
+    });
+    if (!hasStorageAccess) return;
+
+    isPickerOpen = true;
+    const importing = importPickedDocuments().catch(showError);
+    await waitForReturn(systemUi, importing);
+    isPickerOpen = false;
+    await importing;
+  }
+
   return {
     shareBackups: (stems) => runShare(() => prepareBackups(stems)),
-    importBackups: () =>
-      jobRunner.startJob('importBackups', async (context) => {
-        await deleteStaleTemporaryFiles();
-        return planImport(context);
-      }),
+    importBackups,
     exportAppList: (t) =>
       runShare(() =>
         jobRunner.startJob('exportAppList', async (context) => {

@@ -83,6 +83,8 @@ export async function createBackupStores(dependencies: BackupStoresDependencies)
   const promptStore = createPromptStore();
   const requestPrompt = createPromptRequester(promptStore);
   const jobMarker = createJobMarker({ keyValueStorage, showNotice });
+  // Read before any job can start, because each job writes its own marker.
+  let interruptedJob = await jobMarker.readMarker();
   const jobRunner = createJobRunner({
     jobStore,
     promptStore,
@@ -113,12 +115,12 @@ export async function createBackupStores(dependencies: BackupStoresDependencies)
     },
   });
 
-  /** Resolves when the user has closed the JOB_INTERRUPTED prompt, if there is one. */
+  /** Shows the JOB_INTERRUPTED prompt at most once, and resolves when the user has closed it. */
   async function reportInterruptedJob(): Promise<void> {
-    const details = await jobMarker.readMarker();
+    const details = interruptedJob;
     if (!details) return;
-    await jobMarker.removeMarker();
-    await requestPrompt('JOB_INTERRUPTED', details);
+    interruptedJob = null;
+    await Promise.all([jobMarker.removeMarker(), requestPrompt('JOB_INTERRUPTED', details)]);
   }
 
   const jobActions = createJobActions(jobRunner);

@@ -12,6 +12,7 @@ export interface PersistenceDependencies {
 /**
  * Storage for zustand's persist middleware. State that is unreadable or fails `schema` is treated
  * as absent, so the store keeps its defaults. A rejected write shows a notice and does not throw.
+ * After a rejected read, a value that has become readable is not overwritten with those defaults.
  */
 export function createValidatedStorage<State>(
   { keyValueStorage, showNotice }: PersistenceDependencies,
@@ -22,19 +23,34 @@ export function createValidatedStorage<State>(
     v.parseJson(),
     v.object({ state: schema, version: v.number() }),
   );
+  let wasReadRejected = false;
+  let unloadedValueCheck: Promise<boolean> | undefined;
+
+  function hasUnloadedValue(key: string): Promise<boolean> {
+    return (unloadedValueCheck ??= keyValueStorage.getItem(key).then(Boolean, () => false));
+  }
+
   return {
     async getItem(key) {
-      const text = await keyValueStorage.getItem(key).catch(() => null);
+      const text = await keyValueStorage.getItem(key).catch(() => {
+        wasReadRejected = true;
+      });
       const result = v.safeParse(storedValueSchema, text);
       return result.success ? result.output : null;
     },
     async setItem(key, value) {
+      if (wasReadRejected && (await hasUnloadedValue(key))) {
+        return showNotice({ kind: 'STATE_WRITE_FAILED' });
+      }
       try {
         await keyValueStorage.setItem(key, JSON.stringify(value));
       } catch {
         showNotice({ kind: 'STATE_WRITE_FAILED' });
       }
     },
-    removeItem: (key) => keyValueStorage.removeItem(key),
+    async removeItem(key) {
+      await keyValueStorage.removeItem(key);
+      wasReadRejected = false;
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { getAppsWithOutdatedBackup } from '@/domain/backup/currentBackups';
 import { planDeletion } from '@/services/backup/deleteBackup';
 import { planBackup, planBackupUpdate } from '@/services/backup/planBackup';
-import { planVerification } from '@/services/backup/verifyBackup';
+import { planVerification } from '@/services/backup/planVerification';
 import type { JobContext, JobPlan } from '@/services/jobContext';
 import { planRestore } from '@/services/restore/planRestore';
 import { planRollback } from '@/services/restore/planRollback';

@@ -82,7 +82,7 @@ export function createJobRunner(dependencies: JobRunnerDependencies): JobRunner 
         jobStore.setState({ job: runningJob, progress: { step: 'PREPARING', completedBytes: 0 } });
         return jobMarker.writeMarker(runningJob);
       },
-      onBatchEnd: refreshStorageState,
+      onCheckpoint: refreshStorageState,
     });
     await jobMarker.removeMarker();
     await refreshStorageState();

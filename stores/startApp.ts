@@ -12,13 +12,22 @@ export function startApp(stores: AppStores): Unsubscribe {
   const removePackageListener = services.packageGateway.addPackageChangeListener(
     (packageName) => void appStore.getState().refreshPackage(packageName),
   );
-  // Every system prompt of a job ends with a return to the foreground.
+  // Every system prompt of a job ends with a return to the foreground, so one refresh follows it.
+  let isRefreshDue = false;
+  function refreshIfDue() {
+    if (!isRefreshDue || jobStore.getState().isBusy) return;
+    isRefreshDue = false;
+    void stores.refreshDeviceState();
+  }
+  const removeJobListener = jobStore.subscribe(refreshIfDue);
   const removeForegroundListener = services.systemUi.addForegroundListener(() => {
-    if (!jobStore.getState().isBusy) void stores.refreshDeviceState();
+    isRefreshDue = true;
+    refreshIfDue();
   });
 
   return () => {
     removePackageListener();
+    removeJobListener();
     removeForegroundListener();
   };
 }

@@ -85,6 +85,10 @@ export function createFailedRecord(record: BackupRecord, error: ErrorCode): Back
   return { ...record, status: 'FAILED', error, verifiedAt: null, fingerprint };
 }
 
+export function createVerifiedRecord(record: BackupRecord): BackupRecord {
+  return { ...record, status: 'SAVED', error: null, verifiedAt: new Date().toISOString() };
+}
+
 /** No fault is known and no split is missing. The backup can still lack checksums. */
 export function isRestorableBackup(record: BackupRecord): boolean {
   return record.status === 'SAVED' && !record.isBaseOnly;

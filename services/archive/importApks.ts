@@ -1,6 +1,6 @@
 import { haveSameDigests, type BackupManifest } from '@/domain/backup/manifest';
 import type { StagingPaths } from '@/domain/backup/paths';
-import { createBackupResult } from '@/domain/jobs/jobResults';
+import { ALREADY_SAVED_RESULT, createBackupResult } from '@/domain/jobs/jobResults';
 import type { FileDigest } from '@/types/gateway';
 import type { JobItemResult } from '@/types/job';
 import { sumBy } from '@/utils/sumBy';
@@ -63,8 +63,10 @@ async function readIntactDigests(context: JobContext, stem: string): Promise<Fil
 async function isAlreadySaved(context: JobContext, { base, splits, apkInfo }: IdentifiedApks) {
   const apks = [base, ...splits];
   const totalBytes = sumBy(apks, (apk) => apk.sizeBytes);
-  for (const { stem, packageName, fileSizeBytes } of context.backupIndex.getRecords()) {
-    if (packageName !== apkInfo.packageName || fileSizeBytes !== totalBytes) continue;
+  for (const { stem, fileSizeBytes } of context.backupIndex.getPackageRecords(
+    apkInfo.packageName,
+  )) {
+    if (fileSizeBytes !== totalBytes) continue;
     if (haveSameDigests(await readIntactDigests(context, stem), apks)) return true;
   }
   return false;
@@ -130,6 +132,6 @@ export async function importApks(
   const stagedBackup = await runInStagingDirectory(context, (staging) =>
     stageImport(context, staging, source),
   );
-  if (!stagedBackup) return { status: 'SKIPPED', reason: 'ALREADY_SAVED' };
+  if (!stagedBackup) return ALREADY_SAVED_RESULT;
   return createBackupResult(await commitStagedBackup(context, stagedBackup), context.deviceInfo);
 }

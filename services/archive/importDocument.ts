@@ -7,6 +7,7 @@ import {
   type ArchivedBackup,
 } from '@/domain/archive/multiBackupArchive';
 import { parseManifest, type BackupManifest } from '@/domain/backup/manifest';
+import { CANCELLED_RESULT, DECLINED_RESULT } from '@/domain/jobs/jobResults';
 import type { ZipEntryInfo } from '@/types/gateway';
 import type { JobItemResult } from '@/types/job';
 import type { PickedDocument } from '@/types/services';
@@ -51,7 +52,7 @@ async function importAppArchive(
   }
   if (archive.hasGameData) {
     const answer = await context.requestPrompt('IMPORT_GAME_DATA_WARNING', { fileName });
-    if (!answer) return { status: 'SKIPPED', reason: 'DECLINED' };
+    if (!answer) return DECLINED_RESULT;
   }
   const apks = await createEntrySources(context, zipPath, archive.apkEntries);
   return importApks(context, { apks, declaredMinSdkVersion });
@@ -97,7 +98,7 @@ export async function importDocument(
 ): Promise<JobItemResult | PendingBackup[]> {
   const [copyingContext, extractingContext] = splitProgress(context, pickedDocument.sizeBytes ?? 0);
   const path = await createImportCopy(copyingContext, pickedDocument);
-  if (context.isCancelRequested()) return { status: 'SKIPPED', reason: 'CANCELLED' };
+  if (context.isCancelRequested()) return CANCELLED_RESULT;
   // Android is asked first, because it installs some APKs that java.util.zip cannot open.
   if (await context.packageGateway.readApkInfo(path, { includesSigners: false })) {
     return importSingleApk(extractingContext, path);

@@ -18,14 +18,14 @@ export interface ArchiveSpec {
   createEntries(backups: VerifiedBackup[]): ZipEntrySource[];
 }
 
-/** Like `verifyBackup`, and also rejects for a backup without checksums that is unreadable. */
+/** Like `verifyBackup`, and also rejects for an unreadable backup. */
 export async function verifyShareableBackup(
   context: JobContext,
   stem: string,
 ): Promise<VerifiedBackup> {
   const backup = await verifyBackup(context, stem);
-  const { error } = backup.record;
-  if (!backup.manifest && error) throw new AppError(error, `Backup ${stem} is not usable.`);
+  const error = context.backupIndex.findRecord(stem)?.error;
+  if (error) throw new AppError(error, `Backup ${stem} is not usable.`);
   return backup;
 }
 

@@ -19,7 +19,7 @@ function estimatePeakBytes(documents: PickedDocument[]): number {
   return sumBy(sizes, (sizeBytes) => sizeBytes) + Math.max(0, ...sizes);
 }
 
-async function planDocuments(
+export async function planImport(
   context: JobContext,
   documents: PickedDocument[],
 ): Promise<JobPlan | null> {
@@ -57,13 +57,6 @@ async function planDocuments(
     releaseResources: () => deleteImportCopy(context),
     // The backups of an archive that succeeded before are skipped as already saved.
     planRetry: (retryContext, failedIds) =>
-      planDocuments(retryContext, [...new Set(failedIds.map((id) => getTask(id).pickedDocument))]),
+      planImport(retryContext, [...new Set(failedIds.map((id) => getTask(id).pickedDocument))]),
   };
-}
-
-export async function planImport(context: JobContext): Promise<JobPlan | null> {
-  // Storage access comes first, so that a refusal does not discard the user's selection.
-  if (!(await prepareBackupStorage(context))) return null;
-  const documents = await context.systemUi.pickDocuments();
-  return documents.length > 0 ? planDocuments(context, documents) : null;
 }

@@ -6,7 +6,7 @@ import {
   createMultiBackupFileName,
 } from '@/domain/archive/multiBackupArchive';
 import { createStem, getStemKey } from '@/domain/backup/paths';
-import { createBackupJobItem } from '@/domain/jobs/jobItems';
+import { DECLINED_RESULT } from '@/domain/jobs/jobResults';
 import type { ShareableFile } from '@/types/archive';
 import type { BackupRecord } from '@/types/backup';
 import type { JobItem } from '@/types/job';
@@ -14,7 +14,7 @@ import { sumBy } from '@/utils/sumBy';
 
 import type { JobContext, JobPlan } from '../jobContext';
 import { packBackups, verifyShareableBackup, type ArchiveSpec } from './packBackups';
-import { checkFreeSpace, prepareBackupStorage } from '../jobs/preconditions';
+import { checkFreeSpace, prepareBackupItems } from '../jobs/preconditions';
 
 const APK_MIME_TYPE = 'application/vnd.android.package-archive';
 // With application/zip, some receiving apps change the extension to .zip.
@@ -56,7 +56,7 @@ async function planArchive(
     items: [item],
     async runItem() {
       const file = await packBackups(context, archive);
-      if (!file) return { status: 'SKIPPED', reason: 'DECLINED' };
+      if (!file) return DECLINED_RESULT;
       request.onFileReady(file);
       return { status: 'SUCCEEDED' };
     },
@@ -118,10 +118,8 @@ export async function planShare(
 ): Promise<JobPlan | null> {
   const { stems } = request;
   assertBackupCount(stems.length);
-  if (!(await prepareBackupStorage(context, stems))) return null;
-  const items = stems.map((stem) =>
-    createBackupJobItem(stem, context.backupIndex.findRecord(stem)),
-  );
+  const items = await prepareBackupItems(context, stems);
+  if (!items) return null;
   const [firstItem] = items;
   return firstItem && items.length === 1
     ? planSingleShare(context, request, firstItem)

@@ -61,17 +61,21 @@ async function readAppVersion(
 export async function findOverwriteTarget(
   context: StorageContext,
   version: AppVersion,
+  isCandidate: (record: BackupRecord) => boolean = () => true,
 ): Promise<BackupRecord | null> {
   const { backupIndex } = context;
   const candidates = backupIndex
-    .getRecords()
+    .getPackageRecords(version.packageName)
     .filter(
-      ({ packageName, stem }) =>
-        packageName === version.packageName &&
-        isStemOfVersion(stem, version.packageName, version.versionCode) &&
-        !isPromotionPending(backupIndex.getListing(), stem),
+      (record) =>
+        isCandidate(record) &&
+        isStemOfVersion(record.stem, version.packageName, version.versionCode) &&
+        !isPromotionPending(backupIndex.getListing(), record.stem),
     )
-    .sort((first, second) => first.stem.length - second.stem.length);
+    .sort(
+      ({ stem: first }, { stem: second }) =>
+        first.length - second.length || (first < second ? -1 : 1),
+    );
   for (const record of candidates) {
     if (isSameAppVersion(await readAppVersion(context, record), version)) return record;
   }

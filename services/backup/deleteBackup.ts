@@ -1,11 +1,10 @@
 import { getLastCopyLabels } from '@/domain/backup/currentBackups';
 import { findLeftovers } from '@/domain/backup/listing';
 import { getBackupPaths, getStemKey, isGeneratedStem, isStagingStem } from '@/domain/backup/paths';
-import { createBackupJobItem } from '@/domain/jobs/jobItems';
 import { sumBy } from '@/utils/sumBy';
 
 import type { JobContext, JobPlan } from '../jobContext';
-import { prepareBackupStorage } from '../jobs/preconditions';
+import { prepareBackupItems } from '../jobs/preconditions';
 
 /** Deletes the base APK first, so that an interruption never leaves a partial backup listed. */
 export async function deleteBackup(context: JobContext, stem: string): Promise<void> {
@@ -30,15 +29,16 @@ export async function deleteBackup(context: JobContext, stem: string): Promise<v
 
 export async function planDeletion(context: JobContext, stems: string[]): Promise<JobPlan | null> {
   const { backupIndex } = context;
-  if (!(await prepareBackupStorage(context, stems))) return null;
+  const backupItems = await prepareBackupItems(context, stems);
+  if (!backupItems) return null;
 
   const leftoverSizes = new Map(
     findLeftovers(backupIndex.getListing()).map(({ stem, sizeBytes }) => [stem, sizeBytes]),
   );
-  const items = stems.map((stem) => {
-    const item = createBackupJobItem(stem, backupIndex.findRecord(stem));
-    return { ...item, sizeBytes: leftoverSizes.get(stem) ?? item.sizeBytes };
-  });
+  const items = backupItems.map((item) => ({
+    ...item,
+    sizeBytes: leftoverSizes.get(item.id) ?? item.sizeBytes,
+  }));
   const records = stems.flatMap((stem) => backupIndex.findRecord(stem) ?? []);
   const answer = await context.requestPrompt('DELETE_CONFIRMATION', {
     labels: items.map((item) => item.label),

@@ -50,9 +50,14 @@ async function loadManifestRecord(
 
   // Sizes suffice for a backup that is new to the index or that a job has just written. Files
   // that changed since the last sync, or that a promotion has reached, can differ at equal sizes.
+  // So can a new backup of a version that has a faulty one, because it can be that one renamed.
   const previous = backupIndex.findRecord(files.stem);
-  const isNew = !previous || (previous.status === 'SAVED' && previous.fingerprint === null);
-  if (isNew && !isPromotionPending(listing, files.stem)) {
+  const needsNoHash = previous
+    ? previous.status === 'SAVED' && previous.fingerprint === null
+    : !backupIndex
+        .getPackageRecords(record.packageName)
+        .some((other) => other.status === 'FAILED' && other.versionCode === record.versionCode);
+  if (needsNoHash && !isPromotionPending(listing, files.stem)) {
     return { ...record, verifiedAt: previous?.verifiedAt ?? null };
   }
   const paths = getBackupPaths(deviceInfo.backupDirectory, files.stem);
@@ -72,8 +77,12 @@ export async function loadBackupRecord(
   const { stem } = files;
   const filePath = `${deviceInfo.backupDirectory}/${base.relativePath}`;
   const fingerprint = getFingerprint(files);
+  // An APK that this Android release cannot parse can be valid for the next one.
+  const unparsedFingerprint = `${fingerprint}|sdk:${deviceInfo.sdkVersion}`;
   const previous = backupIndex.findRecord(stem);
-  if (previous?.fingerprint === fingerprint && previous.filePath === filePath) return previous;
+  const isUnchanged =
+    previous?.fingerprint === fingerprint || previous?.fingerprint === unparsedFingerprint;
+  if (isUnchanged && previous.filePath === filePath) return previous;
 
   const identity = { id: previous?.id ?? context.createUuid(), stem, filePath, fingerprint };
   const fileFacts = getFileFacts(base, files.splits);
@@ -82,7 +91,8 @@ export async function loadBackupRecord(
     const manifest = files.manifest && (await readManifest(packageGateway, manifestPath));
     if (manifest) return await loadManifestRecord(context, identity, manifest, files, listing);
     const apkInfo = await packageGateway.readApkInfo(filePath, { includesSigners: false });
-    return createUncheckedRecord(identity, fileFacts, apkInfo);
+    const record = createUncheckedRecord(identity, fileFacts, apkInfo);
+    return apkInfo ? record : { ...record, fingerprint: unparsedFingerprint };
   } catch (error) {
     if (isVolumeError(error)) throw error;
     const record = previous ?? createUncheckedRecord(identity, fileFacts, null);

@@ -1,7 +1,11 @@
 import { getAppsWithoutCurrentBackup } from '@/domain/backup/currentBackups';
 import { isRestorableBackup } from '@/domain/backup/records';
 import { createAppJobItem } from '@/domain/jobs/jobItems';
-import { createBackupResult } from '@/domain/jobs/jobResults';
+import {
+  ALREADY_SAVED_RESULT,
+  createBackupResult,
+  DECLINED_RESULT,
+} from '@/domain/jobs/jobResults';
 import type { AppCatalog, InstalledApp } from '@/types/app';
 import type { BackupRecord } from '@/types/backup';
 import type { JobItem, JobItemResult } from '@/types/job';
@@ -15,72 +19,92 @@ import { checkFreeSpace, prepareBackupStorage } from '../jobs/preconditions';
 
 /** What to do about an existing backup of the same version. Null means a dismissed prompt. */
 type ConflictAction = 'OVERWRITE' | 'SKIP' | 'KEEP_BOTH' | null;
-type ResolveConflict = (app: InstalledApp, record: BackupRecord) => Promise<ConflictAction>;
 
-function createConflictPrompter(context: JobContext, packageNames: string[]): ResolveConflict {
+interface ConflictPolicy {
+  /** Whether a base APK without its splits is not worth saving in place of `record`. */
+  rejectsBaseOnly(record: BackupRecord): boolean;
+  resolveConflict(app: InstalledApp, record: BackupRecord): Promise<ConflictAction>;
+}
+
+interface BackupOptions extends ConflictPolicy {
+  includesSplits: boolean;
+}
+
+const UNATTENDED_POLICY: ConflictPolicy = {
+  rejectsBaseOnly: (record) => record.status === 'SAVED',
+  resolveConflict: async (_app, record) =>
+    canReplaceWithoutPrompt(record) ? 'OVERWRITE' : 'KEEP_BOTH',
+};
+
+function createPromptingPolicy(context: JobContext, packageNames: string[]): ConflictPolicy {
   let actionForAll: ConflictAction = null;
-  return async ({ packageName, label }, { versionName }) => {
-    if (actionForAll) return actionForAll;
-    const canApplyToAll = packageName !== packageNames.at(-1);
-    const answer = await context.requestPrompt('BACKUP_EXISTS', {
-      label,
-      versionName,
-      canApplyToAll,
-    });
-    if (answer?.appliesToAll) actionForAll = answer.action;
-    return answer?.action ?? null;
+  return {
+    rejectsBaseOnly: isRestorableBackup,
+    async resolveConflict({ packageName, label }, { versionName }) {
+      if (actionForAll) return actionForAll;
+      const details = { label, versionName, canApplyToAll: packageName !== packageNames.at(-1) };
+      const answer = await context.requestPrompt('BACKUP_EXISTS', details);
+      if (answer?.appliesToAll) actionForAll = answer.action;
+      return answer?.action ?? null;
+    },
   };
 }
 
-const resolveConflictWithoutPrompt: ResolveConflict = async (_app, record) =>
-  canReplaceWithoutPrompt(record) ? 'OVERWRITE' : 'KEEP_BOTH';
+async function inspectApp(context: JobContext, packageName: string, options: BackupOptions) {
+  const snapshot = await loadAppSnapshot(context.packageGateway, packageName);
+  const omitsSplits = !options.includesSplits && snapshot.apkFiles.splits.length > 0;
+  // The remaining splits of a damaged backup are worth more than a base APK alone.
+  const isCandidate = (record: BackupRecord) =>
+    !omitsSplits || record.status === 'SAVED' || record.splitApkCount === 0;
+  const target = await findOverwriteTarget(context, getAppVersion(snapshot), isCandidate);
+  const isRedundant = omitsSplits && target !== null && options.rejectsBaseOnly(target);
+  return { snapshot, target, isRedundant };
+}
 
 async function backUpApp(
   context: JobContext,
   packageName: string,
-  includesSplits: boolean,
-  resolveConflict: ResolveConflict,
+  options: BackupOptions,
 ): Promise<JobItemResult> {
-  const snapshot = await loadAppSnapshot(context.packageGateway, packageName);
-  let replacedRecord = await findOverwriteTarget(context, getAppVersion(snapshot));
-  if (replacedRecord) {
-    const omitsSplits = !includesSplits && snapshot.apkFiles.splits.length > 0;
-    const action =
-      omitsSplits && isRestorableBackup(replacedRecord)
-        ? 'SKIP'
-        : await resolveConflict(snapshot.app, replacedRecord);
-    if (action === null) return { status: 'SKIPPED', reason: 'DECLINED' };
-    if (action === 'SKIP') return { status: 'SKIPPED', reason: 'ALREADY_SAVED' };
-    if (action === 'KEEP_BOTH') replacedRecord = null;
-  }
-  const record = await saveApp(context, snapshot, { includesSplits, replacedRecord });
+  const { snapshot, target, isRedundant } = await inspectApp(context, packageName, options);
+  if (isRedundant) return ALREADY_SAVED_RESULT;
+  const action = target ? await options.resolveConflict(snapshot.app, target) : 'KEEP_BOTH';
+  if (action === null) return DECLINED_RESULT;
+  if (action === 'SKIP') return ALREADY_SAVED_RESULT;
+
+  const record = await saveApp(context, snapshot, {
+    includesSplits: options.includesSplits,
+    replacedRecord: action === 'OVERWRITE' ? target : null,
+  });
   return createBackupResult(record, context.deviceInfo);
 }
 
-async function createItem(context: JobContext, packageName: string, includesSplits: boolean) {
+/** The item's size is what it will copy. */
+async function createItem(context: JobContext, packageName: string, options: BackupOptions) {
   const app = context.getCatalog().appsByPackageName.get(packageName);
   const item = createAppJobItem(packageName, app);
-  if (includesSplits || !app?.splitApkCount) return item;
+  if (options.includesSplits || !app?.splitApkCount) return item;
   // The item reports this error when it runs.
-  const apkFiles = await context.packageGateway.getAppApkFiles(packageName).catch(() => null);
-  return { ...item, sizeBytes: apkFiles?.base.sizeBytes ?? item.sizeBytes };
+  const inspection = await inspectApp(context, packageName, options).catch(() => null);
+  if (!inspection || inspection.isRedundant) return { ...item, sizeBytes: 0 };
+  return { ...item, sizeBytes: inspection.snapshot.apkFiles.base.sizeBytes };
 }
 
 async function createBackupPlan(
   context: JobContext,
   packageNames: string[],
-  resolveConflict: ResolveConflict,
+  policy: ConflictPolicy,
   planRetry: JobPlan['planRetry'],
 ): Promise<JobPlan | null> {
-  const includesSplits = context.shouldSaveSplitApks();
+  const options = { ...policy, includesSplits: context.shouldSaveSplitApks() };
   const items: JobItem[] = [];
-  for (const name of packageNames) items.push(await createItem(context, name, includesSplits));
+  for (const name of packageNames) items.push(await createItem(context, name, options));
   const totalBytes = sumBy(items, (item) => item.sizeBytes);
   if (!(await checkFreeSpace(context, totalBytes))) return null;
   return {
     kind: 'BACKUP',
     items,
-    runItem: (item) => backUpApp(context, item.id, includesSplits, resolveConflict),
+    runItem: (item) => backUpApp(context, item.id, options),
     planRetry,
   };
 }
@@ -91,8 +115,8 @@ export async function planBackup(
   packageNames: string[],
 ): Promise<JobPlan | null> {
   if (!(await prepareBackupStorage(context))) return null;
-  const resolveConflict = createConflictPrompter(context, packageNames);
-  return createBackupPlan(context, packageNames, resolveConflict, planBackup);
+  const policy = createPromptingPolicy(context, packageNames);
+  return createBackupPlan(context, packageNames, policy, planBackup);
 }
 
 /** Saves the apps from `selectApps` that have no current backup, and asks nothing per app. */
@@ -109,7 +133,7 @@ export async function planBackupUpdate(
     return null;
   }
   const packageNames = apps.map((app) => app.packageName);
-  return createBackupPlan(context, packageNames, resolveConflictWithoutPrompt, planUpdateRetry);
+  return createBackupPlan(context, packageNames, UNATTENDED_POLICY, planUpdateRetry);
 }
 
 function planUpdateRetry(context: JobContext, failedIds: string[]): Promise<JobPlan | null> {

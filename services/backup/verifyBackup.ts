@@ -1,15 +1,11 @@
 import { AppError, getErrorCode } from '@/domain/appError';
 import type { BackupManifest } from '@/domain/backup/manifest';
 import { getBackupPaths, getSplitPath, getStemKey, isStagingStem } from '@/domain/backup/paths';
-import { createFailedRecord } from '@/domain/backup/records';
-import { createBackupJobItem } from '@/domain/jobs/jobItems';
-import { createBackupResult } from '@/domain/jobs/jobResults';
+import { createFailedRecord, createVerifiedRecord } from '@/domain/backup/records';
 import type { BackupRecord } from '@/types/backup';
-import type { JobItemResult } from '@/types/job';
 
-import type { JobContext, JobPlan } from '../jobContext';
+import type { JobContext } from '../jobContext';
 import { isVolumeError, matchesManifest, readManifest } from './backupFiles';
-import { prepareBackupStorage } from '../jobs/preconditions';
 
 export interface VerifiedBackup {
   record: BackupRecord;
@@ -62,9 +58,10 @@ export async function verifyBackup(context: JobContext, stem: string): Promise<V
   context.reportProgress('VERIFYING');
   try {
     const backup = await verifyFiles(context, record);
+    // Matching checksums do not show that Android can parse the APK. `inspectBackup` does.
+    if (record.error === 'APK_UNREADABLE') return backup;
     if (backup.manifest && record.hasManifest) {
-      const verifiedAt = new Date().toISOString();
-      backupIndex.putRecord({ ...record, status: 'SAVED', error: null, verifiedAt });
+      backupIndex.putRecord(createVerifiedRecord(record));
     } else if (record.hasManifest) {
       // The manifest decayed without a change that sync can see, so sync must read it again.
       backupIndex.putRecord({ ...record, hasManifest: false, verifiedAt: null, fingerprint: null });
@@ -86,23 +83,4 @@ export async function assertBackupUnchanged(
   if ((await readRevision(context, [basePath, ...splitPaths])) !== revision) {
     throw createDamagedError(record.stem);
   }
-}
-
-async function verifyItem(context: JobContext, stem: string): Promise<JobItemResult> {
-  const { record, manifest } = await verifyBackup(context, stem);
-  if (!manifest) return { status: 'SKIPPED', reason: 'NO_MANIFEST' };
-  return createBackupResult(record, context.deviceInfo);
-}
-
-export async function planVerification(
-  context: JobContext,
-  stems: string[],
-): Promise<JobPlan | null> {
-  if (!(await prepareBackupStorage(context, stems))) return null;
-  return {
-    kind: 'VERIFY',
-    items: stems.map((stem) => createBackupJobItem(stem, context.backupIndex.findRecord(stem))),
-    runItem: (item) => verifyItem(context, item.id),
-    planRetry: planVerification,
-  };
 }

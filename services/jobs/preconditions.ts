@@ -1,5 +1,7 @@
 import { AppError, getErrorCode } from '@/domain/appError';
 import { getRequiredSpaceBytes } from '@/domain/backup/space';
+import { createBackupJobItem } from '@/domain/jobs/jobItems';
+import type { JobItem } from '@/types/job';
 import { ACCESS_FLAGS } from '@/types/prompt';
 
 import type { JobContext } from '../jobContext';
@@ -39,6 +41,15 @@ export async function prepareBackupStorage(
   if (!(await requestAccess(context, 'STORAGE_ACCESS'))) return false;
   await context.syncBackups(retainedStems);
   return true;
+}
+
+/** `prepareBackupStorage`, then one item per stem. Null when the user dismisses the prompt. */
+export async function prepareBackupItems(
+  context: JobContext,
+  stems: string[],
+): Promise<JobItem[] | null> {
+  if (!(await prepareBackupStorage(context, stems))) return null;
+  return stems.map((stem) => createBackupJobItem(stem, context.backupIndex.findRecord(stem)));
 }
 
 /** Shows the INSUFFICIENT_SPACE notice and returns false when `totalBytes` do not fit. */

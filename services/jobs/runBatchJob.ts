@@ -1,16 +1,16 @@
 import { MAX_BATCH_ITEM_COUNT } from '@/config/limits';
 import { getErrorCode } from '@/domain/appError';
+import { CANCELLED_RESULT } from '@/domain/jobs/jobResults';
 import type { BatchJob, JobItem, JobItemResult } from '@/types/job';
 
 import type { JobContext, JobPlan } from '../jobContext';
-
-const CANCELLED_RESULT: JobItemResult = { status: 'SKIPPED', reason: 'CANCELLED' };
 
 /** No method rejects. */
 export interface JobObserver {
   /** `job.completedCount` is the index of the item that runs next. */
   onItemStart(job: BatchJob): Promise<void>;
-  onBatchEnd(): Promise<void>;
+  /** Takes time in proportion to the backup count, so the intervals between calls double. */
+  onCheckpoint(): Promise<void>;
 }
 
 /** False when the user declines to run more than one batch. */
@@ -50,6 +50,7 @@ export async function runBatchJob(
   const id = context.createUuid();
   const items = [...plan.items];
   let completedCount = 0;
+  let checkpointCount = MAX_BATCH_ITEM_COUNT;
 
   function createJob(state: BatchJob['state']): BatchJob {
     return {
@@ -64,8 +65,9 @@ export async function runBatchJob(
   }
 
   for (let item = items[0]; item; item = items[completedCount]) {
-    if (completedCount > 0 && completedCount % MAX_BATCH_ITEM_COUNT === 0) {
-      await observer.onBatchEnd();
+    if (completedCount === checkpointCount) {
+      checkpointCount *= 2;
+      await observer.onCheckpoint();
     }
     if (context.isCancelRequested()) break;
     await observer.onItemStart(createJob('RUNNING'));

@@ -1,6 +1,6 @@
 import { AppError } from '@/domain/appError';
 import { getFileName } from '@/domain/backup/paths';
-import { createFailedRecord } from '@/domain/backup/records';
+import { createFailedRecord, createVerifiedRecord } from '@/domain/backup/records';
 import { getRestoreWarnings, type RestoreFacts } from '@/domain/backup/restoreWarnings';
 import { assessRisk } from '@/domain/risk/assessRisk';
 import type { ApkInfo } from '@/types/gateway';
@@ -13,21 +13,34 @@ export interface InspectedBackup extends VerifiedBackup {
   apkInfo: ApkInfo;
 }
 
-/** Reads the base APK, whose content decides what is installed. Rejects with APK_UNREADABLE. */
+async function readBackupApkInfo(
+  { packageGateway, deviceInfo }: JobContext,
+  { basePath, manifest }: VerifiedBackup,
+): Promise<ApkInfo | null> {
+  const apkInfo = await packageGateway.readApkInfo(basePath, { includesSigners: true });
+  // Android cannot parse an APK whose minimum SDK is above its own, so only the manifest tells.
+  if (apkInfo || !manifest || manifest.minSdkVersion <= deviceInfo.sdkVersion) return apkInfo;
+  return { ...manifest, requestedPermissions: [], requiresSplits: false };
+}
+
+/**
+ * Reads the base APK, whose content decides what is installed, and records the outcome in the
+ * index. Rejects with APK_UNREADABLE.
+ */
 export async function inspectBackup(
-  { packageGateway, deviceInfo, backupIndex }: JobContext,
+  context: JobContext,
   backup: VerifiedBackup,
 ): Promise<InspectedBackup> {
-  const { basePath, manifest } = backup;
-  const apkInfo = await packageGateway.readApkInfo(basePath, { includesSigners: true });
-  if (apkInfo) return { ...backup, apkInfo };
-
-  // Android cannot parse an APK whose minimum SDK is above its own, so only the manifest tells.
-  if (manifest && manifest.minSdkVersion > deviceInfo.sdkVersion) {
-    return { ...backup, apkInfo: { ...manifest, requestedPermissions: [], requiresSplits: false } };
+  const { record, manifest, basePath } = backup;
+  const apkInfo = await readBackupApkInfo(context, backup);
+  if (!apkInfo) {
+    context.backupIndex.putRecord(createFailedRecord(record, 'APK_UNREADABLE'));
+    throw new AppError('APK_UNREADABLE', `Android cannot parse ${basePath}.`);
   }
-  backupIndex.putRecord(createFailedRecord(backup.record, 'APK_UNREADABLE'));
-  throw new AppError('APK_UNREADABLE', `Android cannot parse ${basePath}.`);
+  if (manifest && record.error === 'APK_UNREADABLE') {
+    context.backupIndex.putRecord(createVerifiedRecord(record));
+  }
+  return { ...backup, apkInfo };
 }
 
 export function getBackupWarnings(

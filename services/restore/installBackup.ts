@@ -21,15 +21,18 @@ export function createInstallAccessRequester(context: JobContext): RequestInstal
   };
 }
 
-async function runInstaller(context: JobContext, backup: InspectedBackup): Promise<void> {
-  const { packageGateway } = context;
-  const { basePath, splitPaths } = backup;
+async function prepareInstaller(context: JobContext, backup: InspectedBackup): Promise<void> {
   // Android ignores a confirmation dialog that is started from the background.
   await context.systemUi.waitForForeground();
   await assertBackupUnchanged(context, backup);
   if (context.isCancelRequested()) throw new AppError('INSTALL_CANCELLED', 'Job was cancelled.');
-
   context.reportProgress('WAITING_FOR_INSTALLER');
+}
+
+async function runInstaller(context: JobContext, backup: InspectedBackup): Promise<void> {
+  const { packageGateway } = context;
+  const { basePath, splitPaths } = backup;
+  await prepareInstaller(context, backup);
   try {
     await packageGateway.installApk(basePath, splitPaths);
   } catch (error) {
@@ -38,6 +41,7 @@ async function runInstaller(context: JobContext, backup: InspectedBackup): Promi
       const message = `The intent installer takes 1 APK, received ${splitPaths.length + 1}.`;
       throw new AppError('SPLIT_INSTALL_UNSUPPORTED', message, { cause: error });
     }
+    await prepareInstaller(context, backup);
     await packageGateway.installApkWithIntent(basePath);
   }
 }
@@ -55,6 +59,12 @@ async function wasInstalledDespite(
   return app?.versionCode === apkInfo.versionCode && app.updatedAt !== previousApp?.updatedAt;
 }
 
+/** Only the installer knows which splits a base APK requires. */
+function markIncomplete({ backupIndex }: JobContext, backup: InspectedBackup): void {
+  const record = backupIndex.findRecord(backup.record.stem);
+  if (record) backupIndex.putRecord({ ...record, isBaseOnly: true });
+}
+
 /** Installs `backup` and refreshes its package. Rejects with INSTALL_CANCELLED when declined. */
 export async function installBackup(
   context: JobContext,
@@ -70,6 +80,7 @@ export async function installBackup(
       await runInstaller(context, backup);
     });
   } catch (error) {
+    if (getErrorCode(error) === 'INSTALL_MISSING_SPLITS') markIncomplete(context, backup);
     if (!(await wasInstalledDespite(error, context, backup, previousApp))) throw error;
   }
   context.setUninstalledHere(packageName, false);

@@ -1,5 +1,5 @@
 import { getErrorCode } from '@/domain/appError';
-import { createBackupJobItem } from '@/domain/jobs/jobItems';
+import { DECLINED_RESULT } from '@/domain/jobs/jobResults';
 import type { JobItem, JobItemResult } from '@/types/job';
 
 import { deleteBackup } from '../backup/deleteBackup';
@@ -16,9 +16,7 @@ import {
   installBackup,
   type RequestInstallAccess,
 } from './installBackup';
-import { prepareBackupStorage } from '../jobs/preconditions';
-
-const DECLINED_RESULT: JobItemResult = { status: 'SKIPPED', reason: 'DECLINED' };
+import { prepareBackupItems } from '../jobs/preconditions';
 
 async function confirmRestore(context: JobContext, backup: InspectedBackup): Promise<boolean> {
   const { packageGateway } = context;
@@ -68,11 +66,12 @@ async function restoreBackup(
 }
 
 export async function planRestore(context: JobContext, stems: string[]): Promise<JobPlan | null> {
-  if (!(await prepareBackupStorage(context, stems))) return null;
+  const items = await prepareBackupItems(context, stems);
+  if (!items) return null;
   const requestInstallAccess = createInstallAccessRequester(context);
   return {
     kind: 'RESTORE',
-    items: stems.map((stem) => createBackupJobItem(stem, context.backupIndex.findRecord(stem))),
+    items,
     runItem: (item) => restoreBackup(context, item, requestInstallAccess),
     planRetry: planRestore,
   };

@@ -1,6 +1,7 @@
 import { getErrorCode } from '@/domain/appError';
 import { isCurrentBackup } from '@/domain/backup/currentBackups';
 import { createBackupJobItem } from '@/domain/jobs/jobItems';
+import { DECLINED_RESULT } from '@/domain/jobs/jobResults';
 import type { JobItemResult } from '@/types/job';
 
 import { assertBackupUnchanged, verifyBackup } from '../backup/verifyBackup';
@@ -12,8 +13,6 @@ import { assertAppUnchanged, loadAppSnapshot } from '../jobs/installedApp';
 import { checkFreeSpace, prepareBackupStorage } from '../jobs/preconditions';
 import { ensureMatchingBackup } from '../uninstall/ensureMatchingBackup';
 import { assertUninstallable, requestUninstall } from '../uninstall/uninstallApp';
-
-const DECLINED_RESULT: JobItemResult = { status: 'SKIPPED', reason: 'DECLINED' };
 
 function createRollbackPlan(context: JobContext, stem: string): JobPlan {
   const { packageGateway } = context;
@@ -92,7 +91,9 @@ export async function planRollback(context: JobContext, stem: string): Promise<J
     }
     return null;
   }
-  const isSaved = backupIndex.getRecords().some((other) => isCurrentBackup(other, app));
+  const isSaved = backupIndex
+    .getPackageRecords(app.packageName)
+    .some((other) => isCurrentBackup(other, app));
   if (!isSaved && !(await checkFreeSpace(context, app.sizeBytes))) return null;
   return createRollbackPlan(context, stem);
 }

@@ -40,7 +40,7 @@ async function findOrSaveBackup(
   snapshot: AppSnapshot,
 ): Promise<VerifiedBackup> {
   const installedDigests = await hashInstalledApks(context, snapshot);
-  for (const record of context.backupIndex.getRecords()) {
+  for (const record of context.backupIndex.getPackageRecords(snapshot.app.packageName)) {
     if (!isCurrentBackup(record, snapshot.app)) continue;
     const backup = await verifyMatch(context, record.stem, installedDigests);
     if (backup) return backup;

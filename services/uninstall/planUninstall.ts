@@ -3,6 +3,7 @@ import { canUninstallApp } from '@/domain/apps/appFacts';
 import { getAppsWithoutCurrentBackup, isCurrentBackup } from '@/domain/backup/currentBackups';
 import { groupByPackageName, isInstallableBackup } from '@/domain/backup/records';
 import { createAppJobItem } from '@/domain/jobs/jobItems';
+import { DECLINED_RESULT } from '@/domain/jobs/jobResults';
 import { getUninstallPreview } from '@/domain/jobs/uninstallPreview';
 import type { InstalledApp } from '@/types/app';
 import type { BackupRecord } from '@/types/backup';
@@ -81,9 +82,7 @@ function createUninstallPlan(
       if (!prepared) return completeRemoval(id);
       preparedByPackageName.set(id, prepared);
       const outcome = await requestUninstall(context, id, prepared.assertStillSafe);
-      return outcome === 'removed'
-        ? completeRemoval(id)
-        : { status: 'SKIPPED', reason: 'DECLINED' };
+      return outcome === 'removed' ? completeRemoval(id) : DECLINED_RESULT;
     },
     // Some uninstallers return before the package is gone, and another app can remove it too.
     async reviewItem({ id, result }) {

@@ -158,6 +158,35 @@ describe('with "Save every part of split apps" off', () => {
     expect(app.getEntry(MAPS_STEM)).toMatchObject({ state: 'BASE_ONLY', fileSizeBytes: 10e6 });
   });
 
+  it('keeps the splits of a damaged backup', async () => {
+    const app = await startStoresWithBackups({ apps: [MAPS] });
+    app.device.files.deletePath(MAPS_SPLIT_PATH);
+    app.settingsStore.setState({ savesSplitApks: false });
+    await app.backUpAllUserApps();
+
+    expect(app.getStates()).toEqual({ [MAPS_STEM]: 'DAMAGED', [`${MAPS_STEM}~2`]: 'BASE_ONLY' });
+  });
+
+  it('does not copy a base APK again on "Back up all"', async () => {
+    const app = await startStores({ apps: [MAPS] });
+    app.settingsStore.setState({ savesSplitApks: false });
+    await app.backUpAllUserApps();
+    await app.backUpAllUserApps();
+
+    expect(app.getOutcomes()).toEqual(['ALREADY_SAVED']);
+    expect(app.countCalls('copyBaseApk')).toBe(1);
+  });
+
+  it('needs no space for an app that it will skip', async () => {
+    const app = await startStoresWithBackups({ apps: [{ ...MAPS, sizeBytes: 900e6 }] });
+    app.device.installApp(NOTES);
+    app.device.updateSettings({ freeSpaceBytes: 50e6 });
+    app.settingsStore.setState({ savesSplitApks: false });
+    await app.backUpApps([MAPS.packageName, NOTES.packageName]);
+
+    expect(app.getOutcomes()).toEqual(['ALREADY_SAVED', 'SUCCEEDED']);
+  });
+
   it('never replaces a complete backup', async () => {
     const app = await startStoresWithBackups({ apps: [MAPS] });
     app.settingsStore.setState({ savesSplitApks: false });
