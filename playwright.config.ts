@@ -10,5 +10,14 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { launchOptions: getLaunchOptions(), viewport: PHONE_VIEWPORT, locale: 'en-GB' },
+  use: {
+    launchOptions: getLaunchOptions(),
+    viewport: PHONE_VIEWPORT,
+    locale: 'en-GB',
+    actionTimeout: 20_000,
+  },
+  projects: [
+    { name: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'screenshots', testMatch: 'screenshots/*.spec.ts' },
+  ],
 });

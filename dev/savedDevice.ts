@@ -82,7 +82,7 @@ export async function loadDevice(): Promise<LoadedDevice> {
   const device = createFakeDevice({
     ...(config ?? savedState?.settings ?? INTERACTIVE_SETTINGS),
     apps: 'apps' in seed ? seed.apps : SCENARIOS[seed.scenario].createApps(),
-    snapshot: savedState?.snapshot,
+    snapshot: savedState?.snapshot ?? config?.snapshot,
     keyValueStorage: AsyncStorage,
   });
   device.sharedFiles.push(...((await readJson<SharedFile[]>(SHARED_FILES_KEY)) ?? []));

@@ -15,7 +15,8 @@ const LONG_PRESS_DURATION_MS = 700;
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 export function getLaunchOptions(): LaunchOptions {
-  return { executablePath: findChromium() };
+  // Without a GPU, plain software rendering is faster than Chromium's emulation of one.
+  return { executablePath: findChromium(), args: ['--disable-gpu'] };
 }
 
 /** Loads the exported preview. Requests are answered from disk, so no server runs. */
@@ -43,6 +44,6 @@ export function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
-export function longPressTestId(page: Page, testId: string): Promise<void> {
+export function longPressTestId(page: Page, testId: string | RegExp): Promise<void> {
   return page.getByTestId(testId).click({ delay: LONG_PRESS_DURATION_MS });
 }
