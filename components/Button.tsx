@@ -1,11 +1,19 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, type Palette } from '@/config/theme';
+import {
+  DISABLED_OPACITY,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+  type Palette,
+  type Tone,
+} from '@/config/theme';
 import { usePalette } from '@/providers/useAppTheme';
 
 import { AppText } from './AppText';
 import type { IconComponent } from './IconDisc';
+import { useIsWindowShort } from './useIsWindowShort';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';
 
@@ -13,6 +21,8 @@ export interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: ButtonVariant;
+  /** Colours a text button that lies on the tint of that tone. */
+  tone?: Tone;
   icon?: IconComponent;
   isDisabled?: boolean;
   accessibilityLabel?: string;
@@ -25,13 +35,14 @@ export function Button({
   label,
   onPress,
   variant = 'primary',
+  tone = 'primary',
   icon: Icon,
   isDisabled = false,
   accessibilityLabel,
   style,
   testID,
 }: ButtonProps) {
-  const { foreground, background } = getButtonColors(usePalette(), variant);
+  const { foreground, background } = getButtonColors(usePalette(), variant, tone);
   return (
     <TouchableRipple
       borderless
@@ -58,16 +69,17 @@ interface ButtonRowProps {
 
 /** Buttons side by side, stacked when their labels do not fit on one line. */
 export function ButtonRow({ buttons }: ButtonRowProps) {
+  const minWidth = useIsWindowShort() ? '30%' : '44%';
   return (
     <View style={styles.row}>
       {buttons.map((button, index) => (
-        <Button key={index} {...button} style={styles.rowButton} />
+        <Button key={index} {...button} style={[styles.rowButton, { minWidth }]} />
       ))}
     </View>
   );
 }
 
-function getButtonColors(palette: Palette, variant: ButtonVariant) {
+function getButtonColors(palette: Palette, variant: ButtonVariant, tone: Tone) {
   switch (variant) {
     case 'primary':
       return { foreground: palette.onPrimary, background: palette.primary };
@@ -76,7 +88,7 @@ function getButtonColors(palette: Palette, variant: ButtonVariant) {
     case 'danger':
       return { foreground: palette.onPrimary, background: palette.tones.error.foreground };
     case 'text':
-      return { foreground: palette.primary, background: 'transparent' };
+      return { foreground: palette.tones[tone].foreground, background: 'transparent' };
   }
 }
 
@@ -88,7 +100,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -100,5 +112,5 @@ const styles = StyleSheet.create({
   textContent: { paddingHorizontal: SPACING.md },
   label: { flexShrink: 1, fontSize: 15 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  rowButton: { flexGrow: 1, minWidth: '44%' },
+  rowButton: { flexGrow: 1 },
 });

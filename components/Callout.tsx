@@ -5,6 +5,7 @@ import { RADIUS, SPACING, type Tone } from '@/config/theme';
 import { usePalette } from '@/providers/useAppTheme';
 
 import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
 import type { IconComponent } from './IconDisc';
 
 interface CalloutProps {
@@ -12,12 +13,14 @@ interface CalloutProps {
   tone: Tone;
   title?: string;
   message: string;
-  /** Buttons below the message. */
+  /** Text buttons below the message, the main one last. */
+  actions?: Pick<ButtonProps, 'label' | 'onPress'>[];
+  /** Further content below the message. */
   children?: ReactNode;
 }
 
 /** A tinted box for a warning or an explanation. */
-export function Callout({ icon: Icon, tone, title, message, children }: CalloutProps) {
+export function Callout({ icon: Icon, tone, title, message, actions, children }: CalloutProps) {
   const { foreground, background } = usePalette().tones[tone];
   return (
     <View style={[styles.callout, { backgroundColor: background }]}>
@@ -33,6 +36,13 @@ export function Callout({ icon: Icon, tone, title, message, children }: CalloutP
         </View>
       </View>
       {children}
+      {actions && (
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <Button key={action.label} {...action} variant="text" tone={tone} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -41,4 +51,12 @@ const styles = StyleSheet.create({
   callout: { padding: SPACING.md, gap: SPACING.md, borderRadius: RADIUS.card },
   row: { flexDirection: 'row', gap: SPACING.md },
   text: { flex: 1, gap: 2 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginTop: -SPACING.md,
+    marginBottom: -SPACING.md,
+    marginHorizontal: -SPACING.xs,
+  },
 });

@@ -1,9 +1,13 @@
+import { useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import { Badge } from 'react-native-paper';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/config/theme';
-import { createStyleHook } from '@/providers/useAppTheme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '@/config/theme';
+import { createStyleHook, useIsMotionReduced } from '@/providers/useAppTheme';
 
 import { AppText } from './AppText';
+
+const PREVIOUS_PILL_PEEK_WIDTH = 56;
 
 export interface FilterOption<Value> {
   value: Value;
@@ -25,8 +29,20 @@ export function FilterPills<Value extends string | number>({
   onChange,
 }: FilterPillsProps<Value>) {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const animated = !useIsMotionReduced();
+
+  function selectOption(option: FilterOption<Value>, offsetX: number) {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, offsetX - PREVIOUS_PILL_PEEK_WIDTH),
+      animated,
+    });
+    onChange(option.value);
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       accessibilityLabel={accessibilityLabel}
@@ -41,7 +57,7 @@ export function FilterPills<Value extends string | number>({
           label={option.label}
           count={option.count}
           isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
+          onPress={(offsetX) => selectOption(option, offsetX)}
         />
       ))}
     </ScrollView>
@@ -52,13 +68,23 @@ interface FilterPillProps {
   label: string;
   count?: number;
   isSelected: boolean;
-  onPress(): void;
+  /** `offsetX` is the pill's position in the row. */
+  onPress(offsetX: number): void;
 }
 
 function FilterPill({ label, count, isSelected, onPress }: FilterPillProps) {
   const styles = useStyles();
+  const offsetXRef = useRef(0);
   return (
-    <Pressable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.target}>
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      onLayout={(event) => {
+        offsetXRef.current = event.nativeEvent.layout.x;
+      }}
+      onPress={() => onPress(offsetXRef.current)}
+      style={styles.target}
+    >
       {({ pressed }) => (
         <View
           style={[styles.pill, isSelected && styles.selectedPill, pressed && styles.pressedPill]}
@@ -67,13 +93,7 @@ function FilterPill({ label, count, isSelected, onPress }: FilterPillProps) {
             {label}
           </AppText>
           {count !== undefined && (
-            <AppText
-              variant="badge"
-              isCentered
-              style={[styles.count, isSelected && styles.selectedCount]}
-            >
-              {count}
-            </AppText>
+            <Badge style={[styles.count, isSelected && styles.selectedCount]}>{count}</Badge>
           )}
         </View>
       )}
@@ -99,11 +119,14 @@ const useStyles = createStyleHook((palette) => ({
   selectedPill: { borderColor: palette.primary, backgroundColor: palette.tones.primary.background },
   pressedPill: { opacity: 0.7 },
   count: {
-    minWidth: 20,
+    ...TYPOGRAPHY.badge,
+    alignSelf: 'center',
+    // Paper's fixed height would clip the digits at large font scales.
+    height: 'auto',
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: RADIUS.pill,
-    overflow: 'hidden',
+    color: palette.text,
     backgroundColor: palette.outline,
   },
   selectedCount: { color: palette.onPrimary, backgroundColor: palette.primary },

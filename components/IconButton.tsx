@@ -1,7 +1,7 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { MIN_TOUCH_SIZE } from '@/config/theme';
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '@/config/theme';
 import { usePalette } from '@/providers/useAppTheme';
 
 import type { IconComponent } from './IconDisc';
@@ -10,6 +10,7 @@ interface IconButtonProps {
   icon: IconComponent;
   accessibilityLabel: string;
   onPress(): void;
+  isDisabled?: boolean;
   color?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -19,6 +20,7 @@ export function IconButton({
   icon: Icon,
   accessibilityLabel,
   onPress,
+  isDisabled = false,
   color,
   style,
   testID,
@@ -29,9 +31,10 @@ export function IconButton({
       borderless
       role="button"
       aria-label={accessibilityLabel}
+      disabled={isDisabled}
       onPress={onPress}
       testID={testID}
-      style={[styles.button, style]}
+      style={[styles.button, isDisabled && styles.disabled, style]}
     >
       <Icon size={22} color={color ?? palette.text} />
     </TouchableRipple>
@@ -46,4 +49,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  disabled: { opacity: DISABLED_OPACITY },
 });

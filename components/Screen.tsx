@@ -1,12 +1,26 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/config/theme';
 import { createStyleHook } from '@/providers/useAppTheme';
 
 import { ButtonRow, type ButtonProps } from './Button';
 import { useContentInsets } from './useContentInsets';
+import { useIsWindowShort } from './useIsWindowShort';
 import { useRefreshControl } from './useRefreshControl';
+import { useSlideTransition } from './useSlideTransition';
+
+const BAR_SLIDE_DISTANCE = 96;
+// Narrower buttons drop their icons, so that two still fit on one row.
+const MIN_ICON_BUTTON_WIDTH = 175;
 
 /** The root of a screen: a ScreenHeader, then a CardList or ScrollContent, then a BottomBar. */
 export function Screen({ children }: { children: ReactNode }) {
@@ -39,13 +53,35 @@ export function ScrollContent({ children, onRefresh }: ScrollContentProps) {
   );
 }
 
-export function BottomBar({ buttons }: { buttons: ButtonProps[] }) {
+interface BottomBarProps {
+  buttons: ButtonProps[];
+  /** Shown above the buttons, or beside them in a short window. */
+  children?: ReactNode;
+}
+
+export function BottomBar({ buttons, children }: BottomBarProps) {
   const styles = useStyles();
-  const { paddingHorizontal, paddingBottom } = useContentInsets();
+  const { paddingHorizontal } = useContentInsets();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.md;
+  const isWindowShort = useIsWindowShort();
+  const { width, fontScale } = useWindowDimensions();
+  const showsIcons = width / buttons.length >= MIN_ICON_BUTTON_WIDTH * fontScale;
+  const { translateY } = useSlideTransition(BAR_SLIDE_DISTANCE);
   return (
-    <View style={[styles.bottomBar, { paddingHorizontal, paddingBottom }]}>
-      <ButtonRow buttons={buttons} />
-    </View>
+    <Animated.View
+      style={[
+        styles.bottomBar,
+        isWindowShort && styles.shortBottomBar,
+        { paddingHorizontal, paddingBottom, transform: [{ translateY }] },
+      ]}
+    >
+      {children && <View style={!isWindowShort && styles.barHeader}>{children}</View>}
+      <View style={isWindowShort && styles.shortBarButtons}>
+        <ButtonRow
+          buttons={showsIcons ? buttons : buttons.map((button) => ({ ...button, icon: undefined }))}
+        />
+      </View>
+    </Animated.View>
   );
 }
 
@@ -58,4 +94,12 @@ const useStyles = createStyleHook((palette) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: palette.outline,
   },
+  barHeader: { marginTop: -SPACING.md },
+  shortBottomBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xxl,
+    paddingTop: SPACING.sm,
+  },
+  shortBarButtons: { flex: 1 },
 }));

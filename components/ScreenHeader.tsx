@@ -1,23 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/config/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
 import { createStyleHook } from '@/providers/useAppTheme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useContentInsets } from './useContentInsets';
+import { useIsWindowShort } from './useIsWindowShort';
 
 interface ScreenHeaderProps {
   title: string;
   /** Replaces the Back button. */
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Search field, tabs or filter pills below the title. */
+  /** Search field, tabs or filter pills below the title. A short window puts them in one row. */
   children?: ReactNode;
 }
 
@@ -27,18 +28,25 @@ export function ScreenHeader({ title, leading, trailing, children }: ScreenHeade
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const { paddingHorizontal } = useContentInsets();
+  const isWindowShort = useIsWindowShort();
+  const controls = Children.toArray(children);
   // The second tap of a double tap arrives after this screen has lost focus.
   const goBack = () => navigation.isFocused() && navigation.goBack();
   return (
-    <View style={[styles.header, { paddingTop: top + SPACING.xs, paddingHorizontal }]}>
-      <View style={styles.titleRow}>
+    <View
+      style={[
+        styles.header,
+        { paddingTop: top + (isWindowShort ? 0 : SPACING.xs), paddingHorizontal },
+      ]}
+    >
+      <View style={[styles.titleRow, isWindowShort && styles.shortTitleRow]}>
         {leading ?? (
           <IconButton icon={ArrowLeft} accessibilityLabel={t('common.back')} onPress={goBack} />
         )}
         <AppText
           variant="title"
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
@@ -46,7 +54,15 @@ export function ScreenHeader({ title, leading, trailing, children }: ScreenHeade
         </AppText>
         {trailing}
       </View>
-      {children && <View style={styles.controls}>{children}</View>}
+      {controls.length > 0 && (
+        <View style={isWindowShort ? styles.controlRow : styles.controls}>
+          {controls.map((control, index) => (
+            <View key={index} style={isWindowShort && styles.controlCell}>
+              {control}
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -64,6 +80,9 @@ const useStyles = createStyleHook((palette) => ({
     minHeight: 56,
     marginHorizontal: -SPACING.md,
   },
+  shortTitleRow: { minHeight: MIN_TOUCH_SIZE },
   title: { flex: 1, marginHorizontal: SPACING.xs },
   controls: { gap: SPACING.xs, paddingBottom: SPACING.sm },
+  controlRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  controlCell: { flex: 1 },
 }));

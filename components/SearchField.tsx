@@ -45,6 +45,7 @@ export function SearchField({ placeholder, onQueryChange, autoFocus }: SearchFie
         placeholder={placeholder}
         placeholderTextColor={palette.secondaryText}
         cursorColor={palette.primary}
+        selectionColor={palette.outline}
         selectionHandleColor={palette.primary}
         value={text}
         onChangeText={changeText}

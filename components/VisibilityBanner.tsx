@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppStore, useStores } from '@/providers/StoresProvider';
 
-import { ButtonRow } from './Button';
 import { Callout } from './Callout';
 
 /** Renders nothing while every app is visible. */
@@ -20,17 +19,13 @@ export function VisibilityBanner() {
       tone="warning"
       title={t('visibility.title')}
       message={t('visibility.message')}
-    >
-      <ButtonRow
-        buttons={[
-          {
-            label: t('common.aboutPermissions'),
-            variant: 'secondary',
-            onPress: () => navigation.navigate('AboutPermissions'),
-          },
-          { label: t('common.grant'), onPress: deviceActions.requestVisibilityAccess },
-        ]}
-      />
-    </Callout>
+      actions={[
+        {
+          label: t('common.aboutPermissions'),
+          onPress: () => navigation.navigate('AboutPermissions'),
+        },
+        { label: t('common.grant'), onPress: deviceActions.requestVisibilityAccess },
+      ]}
+    />
   );
 }

@@ -80,6 +80,7 @@ const DARK_PALETTE: Palette = {
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 export const RADIUS = { control: 12, card: 16, pill: 24, overlay: 28, homeSheet: 30 } as const;
 export const MIN_TOUCH_SIZE = 48;
+export const DISABLED_OPACITY = 0.45;
 export const MAX_CONTENT_WIDTH = 720;
 
 export const TYPOGRAPHY = {
@@ -127,7 +128,8 @@ export function createAppTheme(isDark: boolean, isMotionReduced: boolean): AppTh
       onSurfaceDisabled: palette.secondaryText,
       outline: palette.secondaryText,
       outlineVariant: palette.outline,
-      backdrop: palette.backdrop,
+      // Overlay draws the backdrop, so that stacked dialogs do not darken it twice.
+      backdrop: 'transparent',
       elevation: {
         level0: 'transparent',
         level1: surface,

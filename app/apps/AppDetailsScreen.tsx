@@ -10,7 +10,6 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { PressableCard } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { Grid } from '@/components/Grid';
 import { CatalogBoundary } from '@/components/list/CatalogBoundary';
 import { RiskCard } from '@/components/risk/RiskCard';
 import { SpecialAccessBadge } from '@/components/risk/SpecialAccessBadge';
@@ -88,12 +87,12 @@ function ActionTiles({ app }: { app: CatalogApp }) {
     (action) => action.isAvailable,
   );
   return (
-    <Grid minCellWidth={74} columnCounts={[actions.length, 2]} gap={SPACING.sm}>
+    <View style={styles.actionRow}>
       {actions.map(({ icon: Icon, label, onPress }) => (
         <PressableCard
           key={label}
           onPress={onPress}
-          style={styles.flexible}
+          style={styles.actionTile}
           contentStyle={styles.action}
         >
           <Icon size={22} color={palette.primary} />
@@ -102,7 +101,7 @@ function ActionTiles({ app }: { app: CatalogApp }) {
           </AppText>
         </PressableCard>
       ))}
-    </Grid>
+    </View>
   );
 }
 
@@ -110,5 +109,13 @@ const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   flexible: { flex: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
-  action: { alignItems: 'center', gap: SPACING.xs, paddingHorizontal: 2, paddingVertical: 10 },
+  // Each tile is as wide as its label needs, so that no label breaks in any language.
+  actionRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  actionTile: { flexGrow: 1, minWidth: '19%', maxWidth: '100%' },
+  action: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 10,
+  },
 });

@@ -23,7 +23,11 @@ export function AppFactsCard({ app }: { app: InstalledApp }) {
   return (
     <Card style={styles.card}>
       <Fact label={t('details.version')} value={`${app.versionName} (${app.versionCode})`} />
-      <Fact label={t('details.size')} value={formatMegabytes(app.sizeBytes)} />
+      <Fact
+        label={t('details.size')}
+        value={formatMegabytes(app.sizeBytes)}
+        note={t('backups.partCount', { count: app.splitApkCount + 1 })}
+      />
       <Fact label={t('details.installed')} value={describeDate(app.installedAt)} />
       <Fact label={t('details.updated')} value={describeDate(app.updatedAt)} />
       <Fact label={t('details.source')} value={installerName} />
@@ -35,7 +39,6 @@ export function AppFactsCard({ app }: { app: InstalledApp }) {
             : t('details.targetApi', { level: app.targetSdkVersion })
         }
       />
-      <Fact label={t('details.parts')} value={String(app.splitApkCount + 1)} />
     </Card>
   );
 }
@@ -52,14 +55,19 @@ function useInstallerName({ installerPackageName, isSystem }: InstalledApp): str
   );
 }
 
-function Fact({ label, value }: { label: string; value: string }) {
+function Fact({ label, value, note }: { label: string; value: string; note?: string }) {
   const { fontScale } = useWindowDimensions();
   return (
     <View accessible style={[styles.fact, { minWidth: MIN_FACT_WIDTH * fontScale }]}>
       <AppText variant="caption" color="secondary">
         {label}
       </AppText>
-      <AppText variant="label">{value}</AppText>
+      <View style={styles.valueRow}>
+        <AppText variant="label" style={styles.value}>
+          {value}
+        </AppText>
+        {note && <AppText color="secondary">{note}</AppText>}
+      </View>
     </View>
   );
 }
@@ -67,4 +75,6 @@ function Fact({ label, value }: { label: string; value: string }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   fact: { flexGrow: 1, flexBasis: '45%' },
+  valueRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  value: { flexShrink: 1 },
 });

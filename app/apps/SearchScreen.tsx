@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
 import { EmptyState, NoMatchesState } from '@/components/EmptyState';
 import { CardList } from '@/components/list/CardList';
 import { CatalogBoundary } from '@/components/list/CatalogBoundary';
@@ -12,12 +11,13 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SearchField } from '@/components/SearchField';
 import { VisibilityBanner } from '@/components/VisibilityBanner';
-import { getAppType, getPackageName } from '@/domain/apps/appFacts';
+import { getPackageName } from '@/domain/apps/appFacts';
 import { filterByQuery } from '@/domain/apps/search';
 import { useAppStore } from '@/providers/StoresProvider';
 import type { CatalogApp } from '@/types/app';
 import type { ScreenProps } from '@/types/navigation';
 
+import { AppTypeChip } from './AppTypeChip';
 import { useAppRowContent } from './useAppRowContent';
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
@@ -46,7 +46,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
             <>
               <VisibilityBanner />
               {results.length > 0 && (
-                <AppText variant="caption" color="secondary" aria-live="polite">
+                <AppText variant="caption" color="secondary" accessibilityLiveRegion="polite">
                   {t('search.resultCount', { count: results.length })}
                 </AppText>
               )}
@@ -77,15 +77,12 @@ interface SearchResultRowProps {
 }
 
 function SearchResultRow({ app, onOpen }: SearchResultRowProps) {
-  const { t } = useTranslation();
   const content = useAppRowContent(app);
   return (
     <ListRow
       {...content}
       testID={`app-row-${app.packageName}`}
-      badge={
-        <Badge tone={app.isSystem ? 'info' : 'primary'} label={t(`apps.type.${getAppType(app)}`)} />
-      }
+      badge={<AppTypeChip app={app} />}
       onPress={() => onOpen(app.packageName)}
     />
   );

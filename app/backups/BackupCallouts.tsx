@@ -2,7 +2,6 @@ import BrushCleaning from 'lucide-react-native/icons/brush-cleaning';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { useBackupStore, useStores } from '@/providers/StoresProvider';
 import { useFormatters } from '@/providers/useFormatters';
@@ -23,9 +22,8 @@ export function SyncFailureCallout() {
       tone="error"
       title={t('backups.syncFailed')}
       message={t(`errors.${errorCode ?? 'UNKNOWN'}`)}
-    >
-      <Button label={t('common.retry')} variant="secondary" onPress={refreshDeviceState} />
-    </Callout>
+      actions={[{ label: t('common.retry'), onPress: refreshDeviceState }]}
+    />
   );
 }
 
@@ -43,12 +41,12 @@ export function LeftoversCallout() {
       icon={BrushCleaning}
       tone="info"
       message={t('backups.leftovers.message', { count: leftovers.length, size })}
-    >
-      <Button
-        label={t('backups.leftovers.remove')}
-        variant="secondary"
-        onPress={() => jobActions.deleteBackups(leftovers.map(getStem))}
-      />
-    </Callout>
+      actions={[
+        {
+          label: t('backups.leftovers.remove'),
+          onPress: () => jobActions.deleteBackups(leftovers.map(getStem)),
+        },
+      ]}
+    />
   );
 }

@@ -8,11 +8,9 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { BottomBar } from '@/components/Screen';
 import { useSelectedItems } from '@/components/selection/useSelection';
-import { useContentInsets } from '@/components/useContentInsets';
 import { SPACING } from '@/config/theme';
 import { getBackupActions } from '@/domain/backup/entries';
 import { useStores } from '@/providers/StoresProvider';
-import { createStyleHook } from '@/providers/useAppTheme';
 import type { SelectionStore } from '@/stores/selectionStore';
 import type { BackupEntry } from '@/types/backup';
 
@@ -26,8 +24,6 @@ interface BackupSelectionBarProps {
 
 export function BackupSelectionBar({ selection, backups }: BackupSelectionBarProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { paddingHorizontal } = useContentInsets();
   const formatTotalSize = useFormatTotalSize();
   const { jobActions, archiveActions, deviceInfo } = useStores();
   const selectedBackups = useSelectedItems(selection, backups, getStem);
@@ -39,8 +35,23 @@ export function BackupSelectionBar({ selection, backups }: BackupSelectionBarPro
     getBackupActions(backup, deviceInfo.ownPackageName),
   );
   return (
-    <>
-      <View style={[styles.totalRow, { paddingHorizontal }]}>
+    <BottomBar
+      buttons={[
+        {
+          icon: Trash2,
+          label: t('backups.actions.deleteFile'),
+          variant: 'secondary',
+          onPress: () => jobActions.deleteBackups(stems),
+        },
+        {
+          icon: ArchiveRestore,
+          label: t('backups.actions.reinstall'),
+          isDisabled: !availabilities.some(({ canReinstall }) => canReinstall),
+          onPress: () => jobActions.restoreBackups(stems),
+        },
+      ]}
+    >
+      <View style={styles.totalRow}>
         <AppText variant="label" style={styles.totalSize}>
           {t('selection.size', { size: formatTotalSize(selectedBackups) })}
         </AppText>
@@ -53,34 +64,12 @@ export function BackupSelectionBar({ selection, backups }: BackupSelectionBarPro
           style={styles.shareButton}
         />
       </View>
-      <BottomBar
-        buttons={[
-          {
-            icon: Trash2,
-            label: t('backups.actions.deleteFile'),
-            variant: 'secondary',
-            onPress: () => jobActions.deleteBackups(stems),
-          },
-          {
-            icon: ArchiveRestore,
-            label: t('backups.actions.reinstall'),
-            isDisabled: !availabilities.some(({ canReinstall }) => canReinstall),
-            onPress: () => jobActions.restoreBackups(stems),
-          },
-        ]}
-      />
-    </>
+    </BottomBar>
   );
 }
 
-const useStyles = createStyleHook((palette) => ({
-  totalRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    backgroundColor: palette.surface,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: palette.outline,
-  },
-  totalSize: { flex: 1 },
+const styles = StyleSheet.create({
+  totalRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  totalSize: { flexShrink: 1 },
   shareButton: { marginRight: -SPACING.md },
-}));
+});

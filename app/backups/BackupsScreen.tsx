@@ -63,21 +63,19 @@ function BackupsContent() {
         }
       >
         {isSearchShown && (
-          <>
-            <SearchField
-              placeholder={t('common.searchPlaceholder')}
-              autoFocus={isSearchRequested}
-              onQueryChange={setQuery}
-            />
-            {hasMultipleStates && (
-              <FilterPills
-                accessibilityLabel={t('backups.filter')}
-                options={filterOptions}
-                value={stateFilter}
-                onChange={setStateFilter}
-              />
-            )}
-          </>
+          <SearchField
+            placeholder={t('common.searchPlaceholder')}
+            autoFocus={isSearchRequested}
+            onQueryChange={setQuery}
+          />
+        )}
+        {isSearchShown && hasMultipleStates && (
+          <FilterPills
+            accessibilityLabel={t('backups.filter')}
+            options={filterOptions}
+            value={stateFilter}
+            onChange={setStateFilter}
+          />
         )}
       </SelectionHeader>
       <BackupList

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RiskSummaryCard } from '@/app/risk/RiskSummaryCard';
 import { WhatChangedCard } from '@/app/risk/WhatChangedCard';
 import { WorthALookCard } from '@/app/risk/WorthALookCard';
-import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { useContentInsets } from '@/components/useContentInsets';
 import { useRefreshControl } from '@/components/useRefreshControl';
@@ -51,9 +50,8 @@ function ScanFailure() {
       tone="error"
       title={t('apps.loadFailed')}
       message={t(`errors.${errorCode}`)}
-    >
-      <Button label={t('common.retry')} onPress={refreshApps} />
-    </Callout>
+      actions={[{ label: t('common.retry'), onPress: refreshApps }]}
+    />
   );
 }
 

@@ -65,13 +65,7 @@ function createListItems(apps: CatalogApp[]): (HeadingItem | AppItem)[] {
 function Heading({ item: { kind, appCount } }: { item: HeadingItem }) {
   const { t } = useTranslation();
   return (
-    <View
-      accessible
-      focusable
-      role="heading"
-      testID={`special-access-${kind}`}
-      style={styles.heading}
-    >
+    <View accessible role="heading" testID={`special-access-${kind}`} style={styles.heading}>
       <IconDisc icon={SPECIAL_ACCESS_ICONS[kind]} size={40} />
       <View style={styles.headingText}>
         <View style={styles.titleRow}>

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { Portal } from 'react-native-paper';
 
 import { JobSheet } from '@/app/jobs/JobSheet';
 import { RootNavigator } from '@/app/navigation/RootNavigator';
@@ -26,11 +27,14 @@ export function AppShell() {
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
-      <OverlayBackground>
-        <RootNavigator />
-      </OverlayBackground>
-      <JobSheet />
-      <PromptHost />
+      {/* This host keeps dialogs and sheets below the notices. */}
+      <Portal.Host>
+        <OverlayBackground>
+          <RootNavigator />
+        </OverlayBackground>
+        <JobSheet />
+        <PromptHost />
+      </Portal.Host>
       <NoticeHost />
     </NavigationContainer>
   );

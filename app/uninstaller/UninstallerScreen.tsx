@@ -70,7 +70,11 @@ export function UninstallerScreen({ navigation }: ScreenProps<'Uninstaller'>) {
               hasUsage={hasUsage}
               onChange={(uninstallerSort) => settingsStore.setState({ uninstallerSort })}
             />
-            <SelectAllButton selection={selection} visibleKeys={visibleKeys} />
+            <SelectAllButton
+              selection={selection}
+              visibleKeys={visibleKeys}
+              minWindowWidthForText={380}
+            />
           </>
         }
       >

@@ -7,7 +7,8 @@ import { SPACING, type Tone } from '@/config/theme';
 import { AppText } from '../AppText';
 import { ButtonRow, type ButtonProps } from '../Button';
 import { IconDisc, type IconComponent } from '../IconDisc';
-import { Overlay, useOverlayTransition } from './Overlay';
+import { Overlay } from './Overlay';
+import { useSlideTransition } from '../useSlideTransition';
 
 const MAX_DIALOG_WIDTH = 380;
 
@@ -34,7 +35,7 @@ export function AlertDialog({
   buttons,
   onDismiss,
 }: AlertDialogProps) {
-  const transition = useOverlayTransition();
+  const transition = useSlideTransition(0);
   const width = Math.min(useWindowDimensions().width - 2 * SPACING.xxl, MAX_DIALOG_WIDTH);
   return (
     <Overlay accessibilityLabel={title} transition={transition}>

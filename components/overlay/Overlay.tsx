@@ -1,57 +1,29 @@
-import { useEffect, useId, useState, type ReactNode } from 'react';
-import { Animated, Easing, Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, useId, type ReactNode } from 'react';
+import { Animated, Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/providers/StoresProvider';
+import { createStyleHook } from '@/providers/useAppTheme';
 
-const TRANSITION_DURATION_MS = 220;
-
-interface OverlayTransition {
-  /** 0 when hidden and 1 when shown. */
-  progress: Animated.Value;
-  isAnimating: boolean;
-  hideOverlay(onHidden: () => void): void;
-}
-
-/** Starts the entry animation on mount. */
-export function useOverlayTransition(): OverlayTransition {
-  const [progress] = useState(() => new Animated.Value(0));
-  const [isAnimating, setIsAnimating] = useState(true);
-
-  useEffect(() => {
-    animateProgress(progress, 1, () => setIsAnimating(false));
-    return () => progress.stopAnimation();
-  }, [progress]);
-
-  function hideOverlay(onHidden: () => void) {
-    setIsAnimating(true);
-    animateProgress(progress, 0, onHidden);
-  }
-
-  return { progress, isAnimating, hideOverlay };
-}
-
-function animateProgress(progress: Animated.Value, toValue: number, onFinished: () => void) {
-  Animated.timing(progress, {
-    toValue,
-    duration: TRANSITION_DURATION_MS,
-    easing: Easing.out(Easing.cubic),
-    useNativeDriver: true,
-  }).start(({ finished }) => finished && onFinished());
-}
+import type { Transition } from '../useSlideTransition';
 
 interface OverlayProps {
   accessibilityLabel: string;
-  transition: OverlayTransition;
+  transition: Transition;
   children: ReactNode;
 }
 
-/** The layer of a dialog or sheet. It renders outside the navigator, so `useNavigation` fails in it. */
+/**
+ * The layer of a dialog or sheet. Stacked overlays share one backdrop, and only the top one shows.
+ * It renders outside the navigator, so `children` navigate through callbacks.
+ */
 export function Overlay({ accessibilityLabel, transition, children }: OverlayProps) {
   const overlayId = useId();
   const { overlayStore } = useStores();
   const isCovered = useStore(overlayStore, (state) => state.overlayIds.at(-1) !== overlayId);
+  const isLowest = useStore(overlayStore, (state) => state.overlayIds[0] === overlayId);
+  const styles = useStyles();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -67,7 +39,10 @@ export function Overlay({ accessibilityLabel, transition, children }: OverlayPro
         aria-hidden={isCovered}
         style={[StyleSheet.absoluteFill, { opacity: transition.progress }]}
       >
-        {children}
+        {isLowest && <View style={styles.backdrop} />}
+        <View collapsable={false} style={[styles.fill, isCovered && styles.covered]}>
+          {children}
+        </View>
       </Animated.View>
       {/* Absorbs the second tap of a double tap, which would otherwise answer the new overlay. */}
       {transition.isAnimating && <View collapsable={false} style={StyleSheet.absoluteFill} />}
@@ -78,13 +53,16 @@ export function Overlay({ accessibilityLabel, transition, children }: OverlayPro
 /** Hides the screens from TalkBack while a dialog or sheet covers them. */
 export function OverlayBackground({ children }: { children: ReactNode }) {
   const isCovered = useStore(useStores().overlayStore, (state) => state.overlayIds.length > 0);
+  const styles = useStyles();
   return (
-    <View collapsable={false} aria-hidden={isCovered} style={styles.background}>
+    <View collapsable={false} aria-hidden={isCovered} style={styles.fill}>
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  background: { flex: 1 },
-});
+const useStyles = createStyleHook((palette) => ({
+  fill: { flex: 1 },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: palette.backdrop },
+  covered: { opacity: 0 },
+}));

@@ -5,11 +5,12 @@ import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/config/theme';
-import { createStyleHook, useIsMotionReduced } from '@/providers/useAppTheme';
+import { createStyleHook } from '@/providers/useAppTheme';
 
 import { AppText } from '../AppText';
 import { ButtonRow, type ButtonProps } from '../Button';
-import { Overlay, useOverlayTransition } from './Overlay';
+import { Overlay } from './Overlay';
+import { useSlideTransition } from '../useSlideTransition';
 
 const DISMISS_SWIPE_DISTANCE = 40;
 
@@ -42,17 +43,12 @@ export function Sheet({
 }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const transition = useOverlayTransition();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const slideDistance = useIsMotionReduced() ? 0 : height / 2;
-  const translateY = transition.progress.interpolate({
-    inputRange: [0, 1],
-    outputRange: [slideDistance, 0],
-  });
+  const transition = useSlideTransition(height / 2);
 
   function dismissSheet() {
-    if (onDismiss) transition.hideOverlay(onDismiss);
+    if (onDismiss) transition.startExit(onDismiss);
   }
 
   const swipeResponder = PanResponder.create({
@@ -76,7 +72,7 @@ export function Sheet({
           {
             maxHeight: height - insets.top - SPACING.xxl,
             paddingBottom: insets.bottom + SPACING.lg,
-            transform: [{ translateY }],
+            transform: [{ translateY: transition.translateY }],
           },
         ]}
       >

@@ -1,22 +1,29 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
+import { usePalette } from '@/providers/useAppTheme';
 import type { SelectionStore } from '@/stores/selectionStore';
 
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { ScreenHeader } from '../ScreenHeader';
 
-interface SelectAllButtonProps {
+interface SelectionProps {
   selection: SelectionStore;
   /** The rows that the search and filters leave. Select All selects exactly these. */
   visibleKeys: string[];
 }
 
-interface SelectionHeaderProps extends SelectAllButtonProps {
+interface SelectAllButtonProps extends SelectionProps {
+  /** At a font scale of 1. A narrower window gets an icon, which leaves room for the title. */
+  minWindowWidthForText?: number;
+}
+
+interface SelectionHeaderProps extends SelectionProps {
   title: string;
   trailing?: ReactNode;
   children?: ReactNode;
@@ -54,19 +61,22 @@ export function SelectionHeader({
   );
 }
 
-export function SelectAllButton({ selection, visibleKeys }: SelectAllButtonProps) {
+export function SelectAllButton({
+  selection,
+  visibleKeys,
+  minWindowWidthForText = 320,
+}: SelectAllButtonProps) {
   const { t } = useTranslation();
-  return (
-    <Button
-      variant="text"
-      label={t('selection.selectAll')}
-      isDisabled={visibleKeys.length === 0}
-      onPress={() => selection.getState().selectKeys(visibleKeys)}
-      style={styles.selectAll}
-    />
+  const { primary } = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const label = t('selection.selectAll');
+  const buttonProps = {
+    isDisabled: visibleKeys.length === 0,
+    onPress: () => selection.getState().selectKeys(visibleKeys),
+  };
+  return width < minWindowWidthForText * fontScale ? (
+    <IconButton icon={ListChecks} color={primary} accessibilityLabel={label} {...buttonProps} />
+  ) : (
+    <Button variant="text" label={label} {...buttonProps} />
   );
 }
-
-const styles = StyleSheet.create({
-  selectAll: { maxWidth: '45%' },
-});

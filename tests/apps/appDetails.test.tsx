@@ -29,7 +29,7 @@ describe('App Details', () => {
     ],
     ['an unknown installer', { installerPackageName: null }, 'Unknown source'],
     ['the target Android version', { targetSdkVersion: 34 }, 'Android 14'],
-    ['the number of parts', { splitApkCount: 3 }, '4'],
+    ['the number of parts', { splitApkCount: 3 }, '4 parts'],
   ])('shows %s', async (_fact, fields, expectedText) => {
     await openDetails({ packageName: 'org.torch', ...fields });
     expect(screen.getByText(expectedText)).toBeOnTheScreen();

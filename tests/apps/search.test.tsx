@@ -20,10 +20,10 @@ describe('Search', () => {
     await typeQuery('photo');
     expect(getListedPackageNames()).toEqual(['com.android.photos', 'org.photo.editor']);
     expect(
-      within(screen.getByTestId('app-row-com.android.photos')).getByText('System'),
+      within(screen.getByTestId('app-row-com.android.photos')).getByLabelText('System'),
     ).toBeOnTheScreen();
     expect(
-      within(screen.getByTestId('app-row-org.photo.editor')).getByText('User'),
+      within(screen.getByTestId('app-row-org.photo.editor')).getByLabelText('User'),
     ).toBeOnTheScreen();
   });
 
