@@ -24,6 +24,7 @@ export interface BackupStoreState {
   /** Waits for a running job. Never rejects. */
   syncBackups(): Promise<void>;
   togglePin(stem: string): void;
+  setPinned(stem: string, isPinned: boolean): void;
 }
 
 interface BackupStoreDependencies {
@@ -58,6 +59,7 @@ export function createBackupStore(dependencies: BackupStoreDependencies) {
     errorCode: null,
     freeSpaceBytes: null,
     syncBackups,
+    setPinned: (stem, isPinned) => setChoice('pinnedStemKeys', getStemKey(stem), isPinned),
     togglePin(stem) {
       const isPinned = choiceStore.getState().pinnedStemKeys.includes(getStemKey(stem));
       setChoice('pinnedStemKeys', getStemKey(stem), !isPinned);

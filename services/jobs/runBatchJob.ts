@@ -36,6 +36,10 @@ async function runItem(
   }
 }
 
+function isFailedItem(item: JobItem): boolean {
+  return item.result?.status === 'FAILED';
+}
+
 async function reviewItem(plan: JobPlan, item: JobItem): Promise<JobItem> {
   const result = await plan.reviewItem?.(item).catch(() => null);
   return { ...item, result: result ?? item.result ?? CANCELLED_RESULT };
@@ -49,17 +53,18 @@ export async function runBatchJob(
 ): Promise<BatchJob> {
   const id = context.createUuid();
   const items = [...plan.items];
+  const failedItems: JobItem[] = [];
   let completedCount = 0;
   let checkpointCount = MAX_BATCH_ITEM_COUNT;
 
-  function createJob(state: BatchJob['state']): BatchJob {
+  function createRunningJob(): BatchJob {
     return {
       id,
       kind: plan.kind,
       items: [...items],
       completedCount,
-      failedItems: items.filter((item) => item.result?.status === 'FAILED'),
-      state,
+      failedItems: [...failedItems],
+      state: 'RUNNING',
       isCancelRequested: context.isCancelRequested(),
     };
   }
@@ -70,10 +75,15 @@ export async function runBatchJob(
       await observer.onCheckpoint();
     }
     if (context.isCancelRequested()) break;
-    await observer.onItemStart(createJob('RUNNING'));
+    await observer.onItemStart(createRunningJob());
     const result = await runItem(context, plan, item);
-    if (Array.isArray(result)) items.splice(completedCount, 1, ...result);
-    else items[completedCount++] = { ...item, result };
+    if (Array.isArray(result)) {
+      items.splice(completedCount, 1, ...result);
+      continue;
+    }
+    const completedItem = { ...item, result };
+    items[completedCount++] = completedItem;
+    if (isFailedItem(completedItem)) failedItems.push(completedItem);
   }
   await plan.releaseResources?.();
 
@@ -81,5 +91,9 @@ export async function runBatchJob(
   const hasCancelledItem = items.some(
     ({ result }) => result?.status === 'SKIPPED' && result.reason === 'CANCELLED',
   );
-  return createJob(hasCancelledItem ? 'CANCELLED' : 'FINISHED');
+  return {
+    ...createRunningJob(),
+    failedItems: items.filter(isFailedItem),
+    state: hasCancelledItem ? 'CANCELLED' : 'FINISHED',
+  };
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   ALPHA,
@@ -6,6 +6,7 @@ import {
   BETA,
   completeBackup,
   countCalls,
+  doublePressButton,
   getHeading,
   holdCopy,
   openUninstallConfirmation,
@@ -14,14 +15,6 @@ import {
 } from './jobSteps';
 import { actAndSettle, renderApp } from '../support/renderApp';
 import { pressHardwareBack } from '../support/userActions';
-
-async function doublePressButton(name: string) {
-  const button = screen.getByRole('button', { name });
-  await actAndSettle(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-}
 
 describe('double tap', () => {
   it('on Save starts one job and shows no notice', async () => {

@@ -1,7 +1,8 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { FakeDevice } from '@/dev/device/createFakeDevice';
 
+import { actAndSettle } from '../support/renderApp';
 import { longPressTestId, pressButton, pressTestId } from '../support/userActions';
 
 export const ALPHA = { packageName: 'org.alpha', label: 'Alpha', sizeBytes: 10_000_000 };
@@ -37,6 +38,14 @@ export async function openUninstallConfirmation(apps: AppReference[]): Promise<v
 export async function startUninstall(apps: AppReference[]): Promise<void> {
   await openUninstallConfirmation(apps);
   await pressButton('Uninstall');
+}
+
+export async function doublePressButton(name: string | RegExp): Promise<void> {
+  const button = screen.getByRole('button', { name });
+  await actAndSettle(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
 }
 
 /** Holds the copy of `app` halfway, until `release` is called. */

@@ -111,7 +111,7 @@ describe('sync', () => {
     'rebuilds the records and keeps the pins when the stored index is %s',
     async (storedIndex) => {
       const { device, backupStore } = await startStoresWithBackups({ apps: [NOTES] });
-      backupStore.getState().togglePin(NOTES_STEM);
+      backupStore.getState().setPinned(NOTES_STEM, true);
       await flushPromises();
       device.storedValues.set('backup-index', storedIndex);
       const app = await startStoresOn(device);
@@ -187,7 +187,7 @@ describe('verification', () => {
 describe('deletion', () => {
   it('removes the files, the record and the pin', async () => {
     const app = await startStoresWithBackups({ apps: [MAPS] });
-    app.backupStore.getState().togglePin(MAPS_STEM);
+    app.backupStore.getState().setPinned(MAPS_STEM, true);
     await app.deleteBackups([MAPS_STEM]);
     expect(app.device.files.listFiles()).toEqual([]);
     expect(app.getStates()).toEqual({});

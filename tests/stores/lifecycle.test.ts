@@ -82,7 +82,7 @@ it('opens no fallback installer after Cancel', async () => {
 describe('stored state whose read is rejected at launch', () => {
   async function restartWithRejectedReads(rejectionCount: number) {
     const firstRun = await startStoresWithBackups({ apps: [NOTES, CLOCK] });
-    firstRun.backupStore.getState().togglePin(NOTES_STEM);
+    firstRun.backupStore.getState().setPinned(NOTES_STEM, true);
     await flushPromises();
     const { device } = firstRun;
     device.faults.rejectStorageReads('backup-choices', rejectionCount);
