@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RADIUS, SPACING, type Tone } from '@/config/theme';
+import { RADIUS, SPACING, TYPOGRAPHY, type Tone } from '@/config/theme';
 import { usePalette } from '@/providers/useAppTheme';
 
 import { AppText } from './AppText';
@@ -22,10 +22,13 @@ interface CalloutProps {
 /** A tinted box for a warning or an explanation. */
 export function Callout({ icon: Icon, tone, title, message, actions, children }: CalloutProps) {
   const { foreground, background } = usePalette().tones[tone];
+  const lineHeight = TYPOGRAPHY.body.lineHeight * useWindowDimensions().fontScale;
   return (
     <View style={[styles.callout, { backgroundColor: background }]}>
       <View style={styles.row}>
-        <Icon size={20} color={foreground} />
+        <View style={[styles.icon, { height: lineHeight }]}>
+          <Icon size={20} color={foreground} />
+        </View>
         <View style={styles.text}>
           {title && (
             <AppText variant="label" color={tone}>
@@ -50,6 +53,7 @@ export function Callout({ icon: Icon, tone, title, message, actions, children }:
 const styles = StyleSheet.create({
   callout: { padding: SPACING.md, gap: SPACING.md, borderRadius: RADIUS.card },
   row: { flexDirection: 'row', gap: SPACING.md },
+  icon: { justifyContent: 'center' },
   text: { flex: 1, gap: 2 },
   actions: {
     flexDirection: 'row',

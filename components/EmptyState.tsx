@@ -9,6 +9,7 @@ import type { ErrorCode } from '@/types/errors';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { IconDisc, type IconComponent } from './IconDisc';
+import { useIsWindowShort } from './useIsWindowShort';
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -19,9 +20,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, message, buttons = [] }: EmptyStateProps) {
+  const isWindowShort = useIsWindowShort();
   return (
-    <View style={styles.container}>
-      <IconDisc icon={icon} tone={tone} size={96} />
+    <View style={[styles.container, isWindowShort && styles.shortContainer]}>
+      <IconDisc icon={icon} tone={tone} size={isWindowShort ? 44 : 96} />
       <AppText variant="title" role="heading" isCentered style={styles.title}>
         {title}
       </AppText>
@@ -75,6 +77,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: 48,
   },
+  shortContainer: { paddingVertical: 0 },
   title: { marginTop: SPACING.lg, maxWidth: '100%' },
   message: { marginTop: SPACING.sm, maxWidth: 340 },
   buttons: { marginTop: SPACING.xl, gap: SPACING.sm, minWidth: 200, maxWidth: '100%' },

@@ -7,7 +7,7 @@ import { createStyleHook, useIsMotionReduced } from '@/providers/useAppTheme';
 
 import { AppText } from './AppText';
 
-const PREVIOUS_PILL_PEEK_WIDTH = 56;
+const PREVIOUS_PILL_PEEK_WIDTH = 40;
 
 export interface FilterOption<Value> {
   value: Value;

@@ -6,6 +6,7 @@ import { RADIUS, SPACING, type Tone } from '@/config/theme';
 
 import { AppText } from './AppText';
 import { IconDisc, type IconComponent } from './IconDisc';
+import { useHasRoomForRowIcon } from './useHasRoomForRowIcon';
 
 interface OptionRowProps extends AccessibilityProps {
   icon?: IconComponent;
@@ -26,10 +27,11 @@ export function OptionRow({
   trailing,
   ...touchableProps
 }: OptionRowProps) {
+  const showsIcon = useHasRoomForRowIcon();
   return (
     <TouchableRipple borderless role="button" {...touchableProps} style={styles.touchable}>
       <View style={styles.row}>
-        {icon && <IconDisc icon={icon} tone={tone} size={40} />}
+        {icon && showsIcon && <IconDisc icon={icon} tone={tone} size={40} />}
         <View style={styles.text}>
           <AppText variant="rowTitle" color={tone === 'error' ? 'error' : 'default'}>
             {label}

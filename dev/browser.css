@@ -6,3 +6,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A browser keeps a text at least as wide as its longest word. Android breaks the word instead. */
+[dir='auto'] {
+  min-width: 0;
+}

@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import PackageX from 'lucide-react-native/icons/package-x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppBackupsSection } from '@/app/backups/AppBackupsSection';
 import { AppPermissionSections } from '@/app/permissions/AppPermissionSections';
@@ -24,6 +24,8 @@ import type { ScreenProps } from '@/types/navigation';
 
 import { AppFactsCard } from './AppFactsCard';
 import { useAppActions } from './useAppActions';
+
+const MIN_NAME_WIDTH = 180;
 
 export function AppDetailsScreen({ route, navigation }: ScreenProps<'AppDetails'>) {
   const { packageName } = route.params;
@@ -62,10 +64,11 @@ export function AppDetailsScreen({ route, navigation }: ScreenProps<'AppDetails'
 
 function AppIdentity({ app }: { app: CatalogApp }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.identity}>
       <AppIcon source={getAppIconSource(app)} size={64} />
-      <View style={styles.flexible}>
+      <View style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
         <AppText variant="title">{app.label}</AppText>
         <AppText variant="caption" color="secondary" selectable>
           {app.packageName}
@@ -106,8 +109,14 @@ function ActionTiles({ app }: { app: CatalogApp }) {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  flexible: { flex: 1 },
+  identity: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.lg,
+    rowGap: SPACING.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
   // Each tile is as wide as its label needs, so that no label breaks in any language.
   actionRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

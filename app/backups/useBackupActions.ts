@@ -16,7 +16,7 @@ import type { BackupEntry } from '@/types/backup';
 export function useBackupActions(backup: BackupEntry): SheetAction[] {
   const { t } = useTranslation();
   const { jobActions, archiveActions, deviceInfo } = useStores();
-  const togglePin = useBackupStore((state) => state.togglePin);
+  const setPinned = useBackupStore((state) => state.setPinned);
   const { stem, isPinned } = backup;
   const availability = getBackupActions(backup, deviceInfo.ownPackageName);
   return [
@@ -56,7 +56,7 @@ export function useBackupActions(backup: BackupEntry): SheetAction[] {
       label: t(isPinned ? 'backups.actions.unpin' : 'backups.actions.pin'),
       description: isPinned ? undefined : t('backups.actions.pinHint'),
       isAvailable: isPinned || backup.status === 'SAVED',
-      onPress: () => togglePin(stem),
+      onPress: () => setPinned(stem, !isPinned),
     },
     {
       icon: Trash2,

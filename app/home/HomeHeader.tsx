@@ -23,7 +23,7 @@ export function HomeHeader() {
     <View style={[styles.header, { paddingHorizontal: paddingHorizontal + SPACING.xs }]}>
       <View style={styles.titleRow}>
         <View style={styles.flexible}>
-          <AppText variant="display" role="heading" maxFontSizeMultiplier={1.5} style={styles.text}>
+          <AppText variant="display" role="heading" style={styles.text}>
             {t('common.appName')}
           </AppText>
           <AppText style={styles.text}>{t('home.tagline')}</AppText>

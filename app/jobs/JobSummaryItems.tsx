@@ -1,6 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
@@ -13,6 +13,7 @@ import { sortProblemsFirst } from './resultAppearance';
 import { useItemAction } from './useItemAction';
 
 const APP_ICON_SIZE = 44;
+const MIN_INLINE_ITEM_WIDTH = 200;
 
 export function JobSummaryItems({ job }: { job: BatchJob }) {
   return (
@@ -27,13 +28,14 @@ export function JobSummaryItems({ job }: { job: BatchJob }) {
 function SummaryRow({ kind, item }: { kind: JobKind; item: JobItem }) {
   const { t } = useTranslation();
   const action = useItemAction(item);
+  const { fontScale } = useWindowDimensions();
   const { result } = item;
 
   if (!action) return <JobItemRow kind={kind} item={item} />;
   if (result?.status === 'SUCCEEDED') {
     return (
       <View style={styles.inlineRow}>
-        <View style={styles.inlineItem}>
+        <View style={[styles.inlineItem, { flexBasis: MIN_INLINE_ITEM_WIDTH * fontScale }]}>
           <JobItemRow kind={kind} item={item} indicator={false} />
         </View>
         <Button {...action} variant="text" style={styles.inlineAction} />
@@ -56,8 +58,13 @@ function SummaryRow({ kind, item }: { kind: JobKind; item: JobItem }) {
 }
 
 const styles = StyleSheet.create({
-  inlineRow: { flexDirection: 'row', alignItems: 'center' },
-  inlineItem: { flex: 1 },
-  inlineAction: { maxWidth: '40%', marginRight: -SPACING.md },
+  inlineRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+  },
+  inlineItem: { flexGrow: 1, flexShrink: 1 },
+  inlineAction: { marginRight: -SPACING.md },
   action: { alignSelf: 'flex-start', marginLeft: APP_ICON_SIZE, marginTop: -SPACING.sm },
 });

@@ -33,7 +33,12 @@ export function PermissionSummary({ permissionName, trailing }: PermissionSummar
 
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: 2 },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: SPACING.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   name: { fontSize: 12 },
 });

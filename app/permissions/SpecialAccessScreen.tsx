@@ -11,6 +11,7 @@ import { CatalogList } from '@/components/risk/CatalogList';
 import { SPECIAL_ACCESS_ICONS } from '@/components/risk/specialAccessIcons';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useHasRoomForRowIcon } from '@/components/useHasRoomForRowIcon';
 import { SPACING } from '@/config/theme';
 import { filterByAppType } from '@/domain/apps/appFacts';
 import { mayHoldSpecialAccess } from '@/domain/permissions/specialAccess';
@@ -63,10 +64,11 @@ function createListItems(apps: CatalogApp[]): (HeadingItem | AppItem)[] {
 }
 
 function Heading({ item: { kind, appCount } }: { item: HeadingItem }) {
+  const showsIcon = useHasRoomForRowIcon();
   const { t } = useTranslation();
   return (
     <View accessible role="heading" testID={`special-access-${kind}`} style={styles.heading}>
-      <IconDisc icon={SPECIAL_ACCESS_ICONS[kind]} size={40} />
+      {showsIcon && <IconDisc icon={SPECIAL_ACCESS_ICONS[kind]} size={40} />}
       <View style={styles.headingText}>
         <View style={styles.titleRow}>
           <AppText variant="rowTitle" style={styles.title}>

@@ -17,7 +17,7 @@ export function RiskAppRow({ app }: { app: CatalogApp }) {
       app={app}
       details={[reason]}
       tags={<SpecialAccessBadge app={app} />}
-      trailing={app.risk && <ScoreBadge risk={app.risk} />}
+      badge={app.risk && <ScoreBadge risk={app.risk} />}
     />
   );
 }

@@ -65,6 +65,13 @@ function LibraryRow({ library, onPress }: { library: Library; onPress(): void })
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
-  text: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+    paddingVertical: 10,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -8,9 +8,11 @@ import { AppText } from '../AppText';
 import { ButtonRow, type ButtonProps } from '../Button';
 import { IconDisc, type IconComponent } from '../IconDisc';
 import { Overlay } from './Overlay';
+import { useIsWindowShort } from '../useIsWindowShort';
 import { useSlideTransition } from '../useSlideTransition';
 
-const MAX_DIALOG_WIDTH = 380;
+const MAX_DIALOG_WIDTH = 344;
+const MAX_LANDSCAPE_DIALOG_WIDTH = 560;
 
 export interface AlertDialogProps {
   icon: IconComponent;
@@ -36,15 +38,19 @@ export function AlertDialog({
   onDismiss,
 }: AlertDialogProps) {
   const transition = useSlideTransition(0);
-  const width = Math.min(useWindowDimensions().width - 2 * SPACING.xxl, MAX_DIALOG_WIDTH);
+  const isWindowShort = useIsWindowShort();
+  const maxWidth = isWindowShort ? MAX_LANDSCAPE_DIALOG_WIDTH : MAX_DIALOG_WIDTH;
+  const width = Math.min(useWindowDimensions().width - 2 * SPACING.lg, maxWidth);
   return (
     <Overlay accessibilityLabel={title} transition={transition}>
       <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { width }]}>
         <View style={styles.body}>
-          <ScrollView contentContainerStyle={styles.content}>
-            <View style={styles.icon}>
-              <IconDisc icon={icon} tone={tone} size={56} />
-            </View>
+          <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
+            {!isWindowShort && (
+              <View style={styles.icon}>
+                <IconDisc icon={icon} tone={tone} size={56} />
+              </View>
+            )}
             <AppText variant="title" role="heading" isCentered>
               {title}
             </AppText>

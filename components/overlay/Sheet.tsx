@@ -58,6 +58,8 @@ export function Sheet({
   const allButtons: ButtonProps[] = dismissLabel
     ? [...buttons, { label: dismissLabel, variant: 'secondary', onPress: dismissSheet }]
     : buttons;
+  const paddingBottom = insets.bottom + SPACING.lg;
+  const scrollsToBottomEdge = isScrollable && allButtons.length === 0;
 
   return (
     <Overlay accessibilityLabel={title} transition={transition}>
@@ -66,12 +68,12 @@ export function Sheet({
         onDismiss={dismissSheet}
         overlayAccessibilityLabel={t('common.close')}
         testID={testID}
-        style={styles.modal}
+        style={[styles.modal, { marginLeft: insets.left, marginRight: insets.right }]}
         contentContainerStyle={[
           styles.sheet,
           {
             maxHeight: height - insets.top - SPACING.xxl,
-            paddingBottom: insets.bottom + SPACING.lg,
+            paddingBottom: scrollsToBottomEdge ? 0 : paddingBottom,
             transform: [{ translateY: transition.translateY }],
           },
         ]}
@@ -85,7 +87,12 @@ export function Sheet({
           )}
         </View>
         {isScrollable ? (
-          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+          <ScrollView
+            persistentScrollbar
+            contentContainerStyle={[styles.content, scrollsToBottomEdge && { paddingBottom }]}
+          >
+            {children}
+          </ScrollView>
         ) : (
           children
         )}

@@ -22,7 +22,7 @@ export function SheetList<Item>({ items, getKey, renderItem, header }: SheetList
 
   if (items.length <= MAX_UNVIRTUALIZED_ROW_COUNT) {
     return (
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
         {header}
         {items.map((item) => (
           <View key={getKey(item)}>{renderItem(item)}</View>
@@ -33,6 +33,7 @@ export function SheetList<Item>({ items, getKey, renderItem, header }: SheetList
   return (
     <View style={[styles.viewport, { height }]}>
       <FlashList
+        persistentScrollbar
         data={items}
         keyExtractor={getKey}
         renderItem={({ item }) => renderItem(item)}

@@ -7,6 +7,7 @@ import { usePalette } from '@/providers/useAppTheme';
 import { AppText } from '../AppText';
 import { PressableCard } from '../Card';
 import { IconDisc, type IconComponent } from '../IconDisc';
+import { useHasRoomForRowIcon } from '../useHasRoomForRowIcon';
 
 interface LinkCardProps {
   icon: IconComponent;
@@ -19,9 +20,10 @@ interface LinkCardProps {
 
 export function LinkCard({ icon, tone, title, details = [], onPress, testID }: LinkCardProps) {
   const palette = usePalette();
+  const showsIcon = useHasRoomForRowIcon();
   return (
     <PressableCard onPress={onPress} testID={testID} contentStyle={styles.content}>
-      <IconDisc icon={icon} tone={tone} size={40} />
+      {showsIcon && <IconDisc icon={icon} tone={tone} size={40} />}
       <View style={styles.text}>
         <AppText variant="rowTitle">{title}</AppText>
         {details.map((detail) => (

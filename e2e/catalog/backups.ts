@@ -5,7 +5,9 @@ import {
   createOlderBackups,
   createProblemBackups,
   createTypicalBackups,
+  saveApps,
   SCANNER,
+  SNAKE,
   TORCH,
 } from './deviceStates';
 import {
@@ -91,6 +93,11 @@ export const BACKUP_ENTRIES: CatalogEntry[] = [
     name: 'backup-sheet-damaged',
     prepareDevice: createProblemBackups,
     runSteps: (app) => openBackupSheet(app, TORCH),
+  },
+  {
+    name: 'backup-sheet-incompatible',
+    prepareDevice: (device) => saveApps(device, [SNAKE]),
+    runSteps: (app) => openBackupSheet(app, SNAKE),
   },
   {
     name: 'backup-delete-dialog',

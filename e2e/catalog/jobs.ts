@@ -30,6 +30,20 @@ export const JOB_ENTRIES: CatalogEntry[] = [
     },
   },
   {
+    name: 'job-cancelled',
+    async runSteps(app) {
+      const hold = await app.device.evaluateHandle(
+        ({ faults }, point) => faults.holdCall(point),
+        SECOND_COPY,
+      );
+      await saveThreeApps(app);
+      await app.waitForText('job.withParts_other');
+      await app.pressText('common.cancel');
+      await hold.evaluate(({ release }) => release());
+      await app.waitForText('job.ended.CANCELLED');
+    },
+  },
+  {
     name: 'job-succeeded',
     async runSteps(app) {
       await saveThreeApps(app);

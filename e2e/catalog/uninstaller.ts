@@ -34,6 +34,15 @@ export const UNINSTALLER_ENTRIES: CatalogEntry[] = [
     },
   },
   {
+    name: 'uninstaller-no-unused-apps',
+    async runSteps(app) {
+      await app.pressTestId('home-tile-uninstaller');
+      await app.typeQuery(CHAT);
+      await app.pressText('uninstaller.filterUnused');
+      await app.waitForText('uninstaller.noUnusedTitle');
+    },
+  },
+  {
     name: 'uninstaller-no-usage-access',
     config: { hasUsageAccess: false },
     async runSteps(app) {

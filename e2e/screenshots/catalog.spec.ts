@@ -6,7 +6,7 @@ import * as v from 'valibot';
 import { LANGUAGES } from '@/types/settings';
 
 import { findBrokenWords } from './findBrokenWords';
-import { PROJECT_ROOT } from '../../scripts/expoCommands';
+import { SCREENSHOT_DIRECTORY } from './screenshotDirectory';
 import { CATALOG } from '../catalog';
 import {
   COLOR_SCHEMES,
@@ -28,8 +28,7 @@ const height = readPositiveNumber('SCREENSHOT_HEIGHT', PHONE_VIEWPORT.height);
 const fontScale = readPositiveNumber('SCREENSHOT_FONT_SCALE', 1);
 const language = v.parse(v.picklist(LANGUAGES), process.env.SCREENSHOT_LANGUAGE ?? 'en');
 const outputDirectory = path.join(
-  PROJECT_ROOT,
-  'screenshots',
+  SCREENSHOT_DIRECTORY,
   `${width}x${height}-${language}-${fontScale * 100}`,
 );
 
