@@ -23,7 +23,6 @@ export interface BackupStoreState {
   freeSpaceBytes: number | null;
   /** Waits for a running job. Never rejects. */
   syncBackups(): Promise<void>;
-  togglePin(stem: string): void;
   setPinned(stem: string, isPinned: boolean): void;
 }
 
@@ -60,10 +59,6 @@ export function createBackupStore(dependencies: BackupStoreDependencies) {
     freeSpaceBytes: null,
     syncBackups,
     setPinned: (stem, isPinned) => setChoice('pinnedStemKeys', getStemKey(stem), isPinned),
-    togglePin(stem) {
-      const isPinned = choiceStore.getState().pinnedStemKeys.includes(getStemKey(stem));
-      setChoice('pinnedStemKeys', getStemKey(stem), !isPinned);
-    },
   }));
 
   const updateEntries = () => store.setState(deriveEntries());
