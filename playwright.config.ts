@@ -6,6 +6,7 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/buildPreview.ts',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -10,6 +10,7 @@ import {
 export const APP_ENTRIES: CatalogEntry[] = [
   {
     name: 'user-apps',
+    prepareDevice: createTypicalBackups,
     async runSteps(app) {
       await app.pressTestId('home-tile-user-apps');
       await app.waitForTestId(/^app-row-/);
