@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
+import { App } from '@/app/App';
 import { createFakeDevice } from '@/dev/device/createFakeDevice';
 import { createMemoryStorage } from '@/dev/device/keyValueStorage';
 import * as formatters from '@/utils/formatters';
@@ -68,6 +69,21 @@ describe('startup', () => {
     await pressText('Name, Z to A');
     expect(getListedPackageNames()).toEqual(['org.zeta', 'org.alpha']);
     expect(screen.getByText("Couldn't store your latest changes")).toBeOnTheScreen();
+  });
+});
+
+describe('activity recreation', () => {
+  it('continues a running backup', async () => {
+    const device = await renderApp({ apps: APPS });
+    const copy = device.faults.holdCall({ name: 'copyBaseApk', phase: 'DURING' });
+    await pressTestId('home-tile-user-apps');
+    await pressTestId('app-row-org.alpha');
+    await pressButton('Backup');
+    screen.unmount();
+    render(<App services={device.services} />);
+    await actAndSettle();
+    await actAndSettle(copy.release);
+    expect(screen.getByRole('heading', { name: '1 saved' })).toBeOnTheScreen();
   });
 });
 
