@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next needs for plural keys.
-import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 
 import type { Language } from '@/types/settings';
@@ -14,6 +12,8 @@ declare module 'i18next' {
   }
 }
 
+// Hermes has no Intl.PluralRules. i18next then selects `one` for 1 and `other` otherwise, which is
+// correct for these languages. A language with other plural forms needs a polyfill.
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
