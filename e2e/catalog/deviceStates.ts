@@ -27,7 +27,7 @@ export async function saveApps(device: FakeDevice, packageNames: string[], saves
   await jobActions.backUpApps(packageNames);
 }
 
-export function getBaseApkPath({ files }: FakeDevice, packageName: string): string {
+function getBaseApkPath({ files }: FakeDevice, packageName: string): string {
   const path = files
     .listFiles()
     .find((name) => name.startsWith(packageName) && /\d\.apk$/.test(name));
