@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createBackupEntries } from '@/domain/backup/entries';
 import { getStemKey } from '@/domain/backup/paths';
-import type { BackupEntry, BackupRecord, LeftoverBackup } from '@/types/backup';
+import type { BackupEntry, LeftoverBackup } from '@/types/backup';
 import type { ErrorCode } from '@/types/errors';
 import type { DeviceInfo } from '@/types/gateway';
 
@@ -11,13 +11,12 @@ import type { BackupPersistence } from './backupPersistence';
 import type { SettingsStore } from './settingsStore';
 
 export interface BackupStoreState {
-  records: BackupRecord[];
   /** Apps in label order, and the backups of one app newest version first. */
   entries: BackupEntry[];
   leftovers: LeftoverBackup[];
   /** Packages that this app uninstalled and has not reinstalled. */
   uninstalledPackageNames: string[];
-  /** LOADING until the first sync has ended. DENIED and FAILED keep the records. */
+  /** LOADING until the first sync has ended. DENIED and FAILED keep the entries. */
   syncStatus: 'LOADING' | 'READY' | 'DENIED' | 'FAILED';
   errorCode: ErrorCode | null;
   freeSpaceBytes: number | null;
@@ -38,20 +37,18 @@ export function createBackupStore(dependencies: BackupStoreDependencies) {
   const { persistence, deviceInfo, appStore, settingsStore, syncBackups } = dependencies;
   const { recordStore, choiceStore, setChoice } = persistence;
 
-  function deriveEntries() {
-    const { records } = recordStore.getState();
-    const entries = createBackupEntries(
-      records,
+  function deriveEntries(): BackupEntry[] {
+    return createBackupEntries(
+      recordStore.getState().records,
       choiceStore.getState().pinnedStemKeys,
       appStore.getState().catalog.appsByPackageName,
       deviceInfo,
       new Intl.Collator(settingsStore.getState().language ?? undefined),
     );
-    return { records, entries };
   }
 
   const store = createStore<BackupStoreState>()(() => ({
-    ...deriveEntries(),
+    entries: deriveEntries(),
     leftovers: [],
     uninstalledPackageNames: choiceStore.getState().uninstalledPackageNames,
     syncStatus: 'LOADING',
@@ -61,7 +58,7 @@ export function createBackupStore(dependencies: BackupStoreDependencies) {
     setPinned: (stem, isPinned) => setChoice('pinnedStemKeys', getStemKey(stem), isPinned),
   }));
 
-  const updateEntries = () => store.setState(deriveEntries());
+  const updateEntries = () => store.setState({ entries: deriveEntries() });
   recordStore.subscribe(updateEntries);
   choiceStore.subscribe(({ pinnedStemKeys, uninstalledPackageNames }, previous) => {
     if (pinnedStemKeys !== previous.pinnedStemKeys) updateEntries();

@@ -233,7 +233,7 @@ describe('after the process ends', () => {
     const app = await startStoresOn(device);
 
     expect(app.prompts).toMatchObject([{ details: { jobKind: 'RESTORE', label: 'Notes' } }]);
-    expect(app.backupStore.getState().records).toHaveLength(3);
+    expect(app.backupStore.getState().entries).toHaveLength(3);
   });
 
   it('reports nothing when the job had ended', async () => {

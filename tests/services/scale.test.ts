@@ -4,8 +4,8 @@ import { startStores, startStoresWithBackups, type StartedStores } from '../supp
 /** The record count of each later change, every one of which sorts and stores all records. */
 function trackRecordCounts({ backupStore }: StartedStores): number[] {
   const recordCounts: number[] = [];
-  backupStore.subscribe(({ records }, previous) => {
-    if (records !== previous.records) recordCounts.push(records.length);
+  backupStore.subscribe(({ entries }, previous) => {
+    if (entries !== previous.entries) recordCounts.push(entries.length);
   });
   return recordCounts;
 }

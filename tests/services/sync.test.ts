@@ -32,7 +32,7 @@ describe('sync', () => {
     expect(app.backupStore.getState()).toMatchObject({
       syncStatus: 'FAILED',
       errorCode: 'STORAGE_UNAVAILABLE',
-      records: [{ stem: NOTES_STEM }],
+      entries: [{ stem: NOTES_STEM }],
     });
     await app.syncBackups();
 
@@ -46,7 +46,7 @@ describe('sync', () => {
 
     expect(app.backupStore.getState()).toMatchObject({
       syncStatus: 'DENIED',
-      records: [{ stem: NOTES_STEM }],
+      entries: [{ stem: NOTES_STEM }],
     });
   });
 
@@ -58,7 +58,7 @@ describe('sync', () => {
     );
     await app.syncBackups();
 
-    expect(app.backupStore.getState().records).toHaveLength(1);
+    expect(app.backupStore.getState().entries).toHaveLength(1);
   });
 
   it('runs after storage access is granted', async () => {
@@ -167,7 +167,7 @@ describe('verification', () => {
     expect(app.getEntry(MAPS_STEM).state).toBe('SAVED');
   });
 
-  it('shows a backup as unchecked once its manifest has decayed', async () => {
+  it('shows a backup as unchecked once its manifest is corrupt', async () => {
     const app = await startStoresWithBackups({ apps: [NOTES] });
     app.device.files.corruptFile(`${NOTES_STEM}.json`);
     await app.verifyBackups([NOTES_STEM]);
