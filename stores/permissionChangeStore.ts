@@ -76,7 +76,7 @@ export function createPermissionChangeStore(
         clearChanges: () => set({ changes: [], unseenCount: 0 }),
       }),
       {
-        name: 'permissionChanges',
+        name: 'permission-changes',
         version: 1,
         storage: createValidatedStorage<PersistedState>(dependencies, persistedStateSchema),
         skipHydration: true,

@@ -95,13 +95,27 @@ describe('version 1 stored state', () => {
     expect(app.backupStore.getState().uninstalledPackageNames).toEqual(['org.example.game']);
   });
 
-  it('keeps the settings and reports the interrupted job', async () => {
+  it('keeps the settings', async () => {
     const app = await startWithFixture({ hasStoredState: true });
 
     expect(app.settingsStore.getState()).toMatchObject({
       sortOrder: 'DESC',
       savesSplitApks: false,
     });
+  });
+
+  it('keeps the permission history', async () => {
+    const app = await startWithFixture({ hasStoredState: true });
+
+    expect(app.permissionChangeStore.getState()).toMatchObject({
+      changes: [{ label: 'Radio', detail: { addedAreas: ['SMS'] } }],
+      unseenCount: 1,
+    });
+  });
+
+  it('reports the interrupted job', async () => {
+    const app = await startWithFixture({ hasStoredState: true });
+
     expect(app.prompts).toMatchObject([{ kind: 'JOB_INTERRUPTED', details: { label: 'Radio' } }]);
   });
 });
