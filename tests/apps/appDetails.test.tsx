@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { FakeAppSpec } from '@/dev/device/fakeApp';
 
 import { actAndSettle, renderApp } from '../support/renderApp';
-import { pressTestId, typeQuery } from '../support/userActions';
+import { pressButton, pressTestId, typeQuery } from '../support/userActions';
 
 const STORE_APP = { packageName: 'com.android.vending', label: 'Play Store', isSystem: true };
 
@@ -19,6 +19,11 @@ describe('App Details', () => {
   it.each([
     ['the version name and code', { versionName: '2.4', versionCode: 240 }, '2.4 (240)'],
     ['the size in MB', { sizeBytes: 1_250_000_000 }, '1,250.0 MB'],
+    [
+      'the install date',
+      { installedAt: '2024-02-05T12:00:00.000Z', updatedAt: '2026-12-18T12:00:00.000Z' },
+      '5 Feb 2024',
+    ],
     ['the last update date', { updatedAt: '2026-12-18T12:00:00.000Z' }, '18 Dec 2026'],
     ['the type', { isSystem: true }, 'System app'],
     ["the installer's name", { installerPackageName: STORE_APP.packageName }, 'Play Store'],
@@ -29,7 +34,7 @@ describe('App Details', () => {
     ],
     ['an unknown installer', { installerPackageName: null }, 'Unknown source'],
     ['the target Android version', { targetSdkVersion: 34 }, 'Android 14'],
-    ['the number of parts', { splitApkCount: 3 }, '4 parts'],
+    ['the APK count', { splitApkCount: 3 }, '4 parts'],
   ])('shows %s', async (_fact, fields, expectedText) => {
     await openDetails({ packageName: 'org.torch', ...fields });
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -42,6 +47,24 @@ describe('App Details', () => {
       expect(screen.getAllByText('Came with the phone')).toHaveLength(2);
     },
   );
+
+  it.each([
+    ['Launch', 'LAUNCH'],
+    ['Open settings', 'APP_DETAILS'],
+  ])('passes the app to Android on %s', async (buttonName, kind) => {
+    const device = await openDetails({ packageName: 'org.torch' });
+    await pressButton(buttonName);
+    expect(device.prompts.getCurrent()).toMatchObject({ kind, packageName: 'org.torch' });
+  });
+
+  it.each([
+    ['Backup', '1 saved'],
+    ['Uninstall', 'Uninstall Torch?'],
+  ])('starts its job on %s', async (buttonName, expectedTitle) => {
+    await openDetails({ packageName: 'org.torch', label: 'Torch' });
+    await pressButton(buttonName);
+    expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
 
   it('hides Launch for an app without a launch activity', async () => {
     await openDetails({ packageName: 'org.service', launchable: false });

@@ -1,14 +1,16 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeDeviceConfig } from '@/dev/device/createFakeDevice';
 
-import { actAndSettle, launchApp, renderApp } from '../support/renderApp';
+import { actAndSettle, relaunchApp, renderApp } from '../support/renderApp';
 import {
   getListedPackageNames,
   pressButton,
   pressTestId,
   pressText,
+  pullToRefresh,
   typeQuery,
+  withinTestId,
 } from '../support/userActions';
 
 const APPS = [
@@ -48,6 +50,27 @@ describe('app lists', () => {
     );
   });
 
+  it('shows the risk level in a row', async () => {
+    await openUserApps({
+      apps: [{ packageName: 'org.texter', requestedPermissions: ['android.permission.READ_SMS'] }],
+    });
+    expect(withinTestId('app-row-org.texter').getByText('Medium')).toBeOnTheScreen();
+  });
+
+  it('scans the apps again on pull-to-refresh', async () => {
+    const device = await openUserApps({ isVisibilityLimited: true });
+    device.updateSettings({ isVisibilityLimited: false });
+    expect(getListedPackageNames()).toEqual([]);
+    await pullToRefresh();
+    expect(getListedPackageNames()).toEqual(['com.notes', 'org.zebra']);
+  });
+
+  it('links the limited-visibility banner to About Permissions', async () => {
+    await openUserApps({ isVisibilityLimited: true });
+    await pressButton('About Permissions');
+    expect(screen.getByText('Nothing is collected or shared')).toBeOnTheScreen();
+  });
+
   it('filters by package name, ignoring case', async () => {
     await openUserApps();
     await typeQuery('ORG.ZE');
@@ -69,8 +92,7 @@ describe('app lists', () => {
     const device = await openUserApps();
     await pressButton('Sort by');
     await pressText('Largest first');
-    screen.unmount();
-    await launchApp(device);
+    await relaunchApp(device);
     await pressTestId('home-tile-user-apps');
     expect(getListedPackageNames()).toEqual(['org.zebra', 'com.notes']);
   });
@@ -110,7 +132,7 @@ describe('app lists', () => {
 
   it('tags a disabled app', async () => {
     await openUserApps({ apps: [{ packageName: 'org.off', isEnabled: false }] });
-    expect(within(screen.getByTestId('app-row-org.off')).getByText('Disabled')).toBeOnTheScreen();
+    expect(withinTestId('app-row-org.off').getByText('Disabled')).toBeOnTheScreen();
   });
 });
 
@@ -130,6 +152,16 @@ describe('options sheet', () => {
       kind: 'APP_DETAILS',
       packageName: 'com.notes',
     });
+  });
+
+  it.each([
+    ['Backup', '1 saved'],
+    ['Uninstall', 'Uninstall Notes?'],
+  ])('starts its job on %s', async (buttonName, expectedTitle) => {
+    await openUserApps();
+    await pressTestId('app-row-com.notes');
+    await pressButton(buttonName);
+    expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
   });
 
   it('names the app and the cause when the launch fails', async () => {

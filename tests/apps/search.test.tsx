@@ -1,7 +1,12 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/renderApp';
-import { getListedPackageNames, pressTestId, typeQuery } from '../support/userActions';
+import {
+  getListedPackageNames,
+  pressTestId,
+  typeQuery,
+  withinTestId,
+} from '../support/userActions';
 
 async function openSearch() {
   await renderApp({
@@ -15,16 +20,12 @@ async function openSearch() {
 }
 
 describe('Search', () => {
-  it('acceptance check 12: part of a package name finds user and system apps with type chips', async () => {
+  it('acceptance check 12: a substring of a package name finds user and system apps with type chips', async () => {
     await openSearch();
     await typeQuery('photo');
     expect(getListedPackageNames()).toEqual(['com.android.photos', 'org.photo.editor']);
-    expect(
-      within(screen.getByTestId('app-row-com.android.photos')).getByLabelText('System'),
-    ).toBeOnTheScreen();
-    expect(
-      within(screen.getByTestId('app-row-org.photo.editor')).getByLabelText('User'),
-    ).toBeOnTheScreen();
+    expect(withinTestId('app-row-com.android.photos').getByLabelText('System')).toBeOnTheScreen();
+    expect(withinTestId('app-row-org.photo.editor').getByLabelText('User')).toBeOnTheScreen();
   });
 
   it('applies the query 200 ms after the last key', async () => {

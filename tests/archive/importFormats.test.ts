@@ -38,7 +38,7 @@ function renameEntries(getName: (name: string, index: number) => string): ZipEnt
   }));
 }
 
-it('restores an exported split backup on an empty phone with identical checksums', async () => {
+it('restores an exported split backup on an empty device with identical checksums', async () => {
   const { file, device: sourceDevice } = await exportApps([MAPS]);
   const stores = await importDocuments(await startStores({}), [file]);
   await stores.restoreBackups([MAPS_STEM]);
@@ -127,7 +127,7 @@ describe('CPU splits', () => {
     ]);
   });
 
-  it('warns at restore when the archive has none for this phone', async () => {
+  it('warns at restore when the archive has none for this device', async () => {
     const content = createXapkContent(MULTI_ABI_APP);
     const stores = await importContent(content, { supportedAbis: ['riscv64'] });
     await stores.restoreBackups([NOTES_STEM]);

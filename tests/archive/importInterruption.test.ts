@@ -65,10 +65,10 @@ describe.each(DOCUMENT_FACTORIES)('importing %s', (_description, createDocument)
 
         const stores = await startStoresOn(device);
         const intactStems = getSavedStems(stores).filter((stem) => matchesChecksums(device, stem));
-        const strayPaths = [...device.files.listFiles(), ...listCacheFiles(device)].filter(
+        const unexpectedPaths = [...device.files.listFiles(), ...listCacheFiles(device)].filter(
           (path) => !intactStems.some((stem) => path.startsWith(`${stem}.`)),
         );
-        expect({ point, strayPaths }).toEqual({ point, strayPaths: [] });
+        expect({ point, unexpectedPaths }).toEqual({ point, unexpectedPaths: [] });
         expect(getDirectoryDigests(device)).toMatchObject(previousDigests);
 
         await importDocuments(stores, [file]);

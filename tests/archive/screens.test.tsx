@@ -37,7 +37,7 @@ it('acceptance check 11: Share opens the system share sheet with the .apk attach
   });
 });
 
-it('shares every part of a split backup and leaves no summary open', async () => {
+it('shares every APK of a split backup and leaves no summary open', async () => {
   const device = await openBackupsAfterSaving([MAPS]);
   await pressTestId(`backup-row-${MAPS_STEM}`);
   await pressButton(/^Share/);

@@ -14,13 +14,12 @@ import {
   openBackups,
   pressBackupAction,
   pressMenuAction,
-  pullToRefresh,
   renderBackups,
   saveApps,
   updateBank,
 } from './backupScenarios';
 import { actAndSettle } from '../support/renderApp';
-import { pressButton, pressTestId } from '../support/userActions';
+import { pressButton, pressTestId, pullToRefresh } from '../support/userActions';
 
 describe('backup rows', () => {
   it('show the name, package, version, size, date and state', async () => {
@@ -69,7 +68,7 @@ describe('backup rows', () => {
     expect(getRow(BANK_STEM).getByText('Imported')).toBeOnTheScreen();
   });
 
-  it("reappear with their date, parts and checksums after this app's data is cleared", async () => {
+  it("reappear with their date, splits and checksums after this app's data is cleared", async () => {
     jest.setSystemTime(new Date('2027-01-09T12:00:00Z'));
     await renderBackups([CHAT], (device) => {
       device.storedValues.clear();

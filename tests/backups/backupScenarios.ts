@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
-
 import {
   createFakeDevice,
   type FakeDevice,
@@ -11,8 +8,14 @@ import {
 import type { FakeAppSpec } from '@/dev/device/fakeApp';
 import { createAppStores } from '@/stores/createAppStores';
 
-import { actAndSettle, launchApp } from '../support/renderApp';
-import { getListedKeys, pressButton, pressTestId, pressText } from '../support/userActions';
+import { launchApp } from '../support/renderApp';
+import {
+  getListedKeys,
+  pressButton,
+  pressTestId,
+  pressText,
+  withinTestId,
+} from '../support/userActions';
 
 export const BANK = {
   packageName: 'com.bank',
@@ -80,20 +83,10 @@ export async function pressMenuAction(label: string): Promise<void> {
   await pressText(label);
 }
 
-export async function pullToRefresh(): Promise<void> {
-  const refreshControl = screen.UNSAFE_getAllByType(RefreshControl).at(-1);
-  if (!refreshControl) throw new Error('Expected a RefreshControl, but none is mounted');
-  await actAndSettle(() => fireEvent(refreshControl, 'refresh'));
-}
-
 export function getRow(stem: string) {
-  return within(screen.getByTestId(`backup-row-${stem}`));
+  return withinTestId(`backup-row-${stem}`);
 }
 
 export function getListedStems(): string[] {
   return getListedKeys('backup-row-');
-}
-
-export function getSystemPromptKinds(device: FakeDevice): string[] {
-  return device.prompts.history.map((prompt) => prompt.kind);
 }

@@ -2,16 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createApkContent } from '@/dev/device/apkContent';
 
-import {
-  BANK,
-  BANK_STEM,
-  CHAT,
-  getRow,
-  getSystemPromptKinds,
-  renderBackups,
-  updateBank,
-} from './backupScenarios';
+import { BANK, BANK_STEM, CHAT, getRow, renderBackups, updateBank } from './backupScenarios';
 import { doublePressButton, getHeading } from '../jobs/jobSteps';
+import { getSystemPromptKinds } from '../support/deviceLogs';
 import { pressButton, pressTestId } from '../support/userActions';
 
 const SECOND_JOB_NOTICE = /Another task/;

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   BANK,
@@ -10,16 +10,12 @@ import {
   updateBank,
 } from './backupScenarios';
 import { actAndSettle } from '../support/renderApp';
-import { longPressTestId, pressButton, typeQuery } from '../support/userActions';
+import { longPressTestId, pressButton, selectFilter, typeQuery } from '../support/userActions';
 
 const GAMES = [1, 2, 3, 4].map((number) => ({ packageName: `io.game${number}` }));
 
 /** Six backups, of which only BANK's is outdated. */
 const renderLongList = () => renderBackups([BANK, CHAT, ...GAMES], updateBank);
-
-async function pressPill(name: RegExp) {
-  await actAndSettle(() => fireEvent.press(screen.getByRole('radio', { name })));
-}
 
 describe('searching backups', () => {
   it('starts collapsed in a short list', async () => {
@@ -30,7 +26,7 @@ describe('searching backups', () => {
     expect(getListedStems()).toEqual([BANK_STEM]);
   });
 
-  it('matches part of a package name and shows the size of the matches', async () => {
+  it('matches a substring of a package name and shows the size of the matches', async () => {
     await renderLongList();
     await typeQuery('ORG.CH');
     expect(getListedStems()).toEqual([CHAT_STEM]);
@@ -61,13 +57,13 @@ describe('filter pills', () => {
 
   it('list the backups of the chosen state', async () => {
     await renderLongList();
-    await pressPill(/Outdated/);
+    await selectFilter(/Outdated/);
     expect(getListedStems()).toEqual([BANK_STEM]);
   });
 
   it('limit Select All to the chosen state', async () => {
     await renderLongList();
-    await pressPill(/Saved/);
+    await selectFilter(/Saved/);
     await longPressTestId(`backup-row-${CHAT_STEM}`);
     await pressButton('Select All');
     expect(screen.getByText('5 selected')).toBeOnTheScreen();
@@ -75,7 +71,7 @@ describe('filter pills', () => {
 
   it('return to All when the chosen state no longer occurs', async () => {
     const device = await renderLongList();
-    await pressPill(/Outdated/);
+    await selectFilter(/Outdated/);
     await actAndSettle(() => device.removeApp(BANK.packageName));
     expect(screen.getByRole('radio', { name: /All/ })).toBeChecked();
     expect(getListedStems()).toHaveLength(6);

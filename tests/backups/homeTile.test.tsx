@@ -1,12 +1,11 @@
-import { screen, within } from '@testing-library/react-native';
-
 import { BANK, CHAT, createDeviceWithBackups, updateBank } from './backupScenarios';
 import { launchApp } from '../support/renderApp';
+import { withinTestId } from '../support/userActions';
 
 const OLD_GAME = { packageName: 'org.game', targetSdkVersion: 22 };
 
 function getTile() {
-  return within(screen.getByTestId('home-tile-backups'));
+  return withinTestId('home-tile-backups');
 }
 
 describe('the Backups tile', () => {

@@ -17,8 +17,8 @@ import { pressTestId } from '../support/userActions';
 
 const OLD_BANK = { ...BANK, targetSdkVersion: 22 };
 
-/** Saves `app` on a newer phone with an x86 CPU, and opens its directory on this phone. */
-async function openBackupFromOtherPhone(app: FakeAppSpec) {
+/** Saves `app` on a newer device with an x86 CPU, and opens its directory on this one. */
+async function openBackupFromOtherDevice(app: FakeAppSpec) {
   const device = await createDeviceWithBackups([app], { sdkVersion: 36, supportedAbis: ['x86'] });
   device.removeApp(app.packageName);
   device.updateSettings({ sdkVersion: 35, supportedAbis: ['arm64-v8a'] });
@@ -27,14 +27,14 @@ async function openBackupFromOtherPhone(app: FakeAppSpec) {
   return device;
 }
 
-describe('a backup that this phone refuses to install', () => {
+describe('a backup that this device refuses to install', () => {
   it.each<[string, Partial<FakeAppSpec>, RegExp]>([
     ['an old target SDK', { targetSdkVersion: 22 }, /so old that this phone won't install it/],
     ['a new minimum SDK', { minSdkVersion: 36, targetSdkVersion: 36 }, /needs a newer Android/],
     ['another CPU in the base APK', { abi: 'x86' }, /different kind of phone/],
     ['another CPU in a split', { abi: 'x86', splitApkCount: 2 }, /different kind of phone/],
   ])('has its own state and reason for %s', async (_description, changes, expectedReason) => {
-    const device = await openBackupFromOtherPhone({ ...BANK, ...changes });
+    const device = await openBackupFromOtherDevice({ ...BANK, ...changes });
     expect(getRow(BANK_STEM).getByText("Won't install")).toBeOnTheScreen();
     await pressTestId(`backup-row-${BANK_STEM}`);
     expect(screen.getByText(expectedReason)).toBeOnTheScreen();
@@ -49,7 +49,7 @@ describe('a backup that this phone refuses to install', () => {
   });
 
   it('is not preselected in "Restore missing apps", which names the reason', async () => {
-    await openBackupFromOtherPhone({ ...BANK, abi: 'x86' });
+    await openBackupFromOtherDevice({ ...BANK, abi: 'x86' });
     await pressMenuAction('Restore missing apps');
     const row = screen.getByTestId(`checklist-row-${BANK_STEM}`);
     expect(row).not.toBeChecked();

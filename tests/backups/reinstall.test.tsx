@@ -12,11 +12,11 @@ import {
   CHAT_STEM,
   getListedStems,
   getRow,
-  getSystemPromptKinds,
   pressBackupAction,
   renderBackups,
   updateBank,
 } from './backupScenarios';
+import { getSystemPromptKinds } from '../support/deviceLogs';
 import { pressButton, pressTestId } from '../support/userActions';
 
 const OVERWRITE_WARNING = /Restoring over a banking or business app may damage its data/;
@@ -122,7 +122,7 @@ describe('reinstalling a removed app', () => {
   });
 });
 
-describe('reinstalling on a restrictive phone', () => {
+describe('reinstalling on a restrictive device', () => {
   it('explains blocked installs, opens the unknown-sources page and continues', async () => {
     const device = await renderRemovedApp(BANK, { canInstallPackages: false });
     await pressBackupAction(BANK_STEM, 'Reinstall');

@@ -4,11 +4,11 @@ import {
   BANK,
   BANK_STEM,
   getListedStems,
-  getSystemPromptKinds,
   pressBackupAction,
   renderBackups,
   updateBank,
 } from './backupScenarios';
+import { getSystemPromptKinds } from '../support/deviceLogs';
 import { pressButton, pressTestId } from '../support/userActions';
 
 const ROLLBACK_LABEL = 'Go back to this version';

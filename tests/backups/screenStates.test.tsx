@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { BANK, BANK_STEM, getListedStems, pullToRefresh, renderBackups } from './backupScenarios';
+import { BANK, BANK_STEM, getListedStems, renderBackups } from './backupScenarios';
 import { actAndSettle } from '../support/renderApp';
-import { pressButton } from '../support/userActions';
+import { pressButton, pullToRefresh } from '../support/userActions';
 
 describe('Backups without backups', () => {
   it('explains how to save an app', async () => {

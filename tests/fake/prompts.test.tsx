@@ -54,7 +54,7 @@ describe('system prompts', () => {
     expect(screen.getByTestId('fake-share-content')).toHaveTextContent('Name,Package');
   });
 
-  it('returns the documents that are ticked in the picker', async () => {
+  it('returns the documents that are selected in the picker', async () => {
     const { device, systemUi } = createWaitingDevice();
     render(<SystemPrompts device={device} />);
     const picking = systemUi.pickDocuments();

@@ -1,11 +1,10 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   ALPHA,
   APPS,
   BETA,
   completeBackup,
-  countCalls,
   GAMMA,
   getHeading,
   getJobRow,
@@ -13,13 +12,15 @@ import {
   selectApps,
   startBackup,
 } from './jobSteps';
-import { actAndSettle, launchApp, renderApp } from '../support/renderApp';
+import { countCalls } from '../support/deviceLogs';
+import { actAndSettle, relaunchApp, renderApp } from '../support/renderApp';
 import {
   getListedKeys,
   pressButton,
   pressHardwareBack,
   pressTestId,
   pressText,
+  withinTestId,
 } from '../support/userActions';
 
 describe('backup job', () => {
@@ -41,7 +42,7 @@ describe('backup job', () => {
       ['org.alpha_1', /10\.0 MB/],
       ['org.beta_1', /20\.0 MB/],
     ] as const) {
-      const row = within(screen.getByTestId(`backup-row-${stem}`));
+      const row = withinTestId(`backup-row-${stem}`);
       expect(row.getByText('Saved')).toBeOnTheScreen();
       expect(row.getByText(size)).toBeOnTheScreen();
     }
@@ -62,7 +63,7 @@ describe('backup job', () => {
     expect(screen.getByText(/110\.0 MB is needed/)).toBeOnTheScreen();
   });
 
-  it('states the part count of a saved split app', async () => {
+  it('states the APK count of a saved split app', async () => {
     await renderApp({ apps: [{ ...ALPHA, splitApkCount: 3 }] });
     await startBackup([ALPHA]);
     expect(getJobRow(ALPHA).getByText('Saved and checked · 4 parts')).toBeOnTheScreen();
@@ -95,8 +96,7 @@ describe('backup job', () => {
     const device = await renderApp({ apps: APPS });
     void device.faults.killAtCall({ name: 'copyBaseApk', argument: 'org.beta', phase: 'DURING' });
     await startBackup(APPS);
-    screen.unmount();
-    await launchApp(device);
+    await relaunchApp(device);
     expect(screen.getByText(/Sparekeep was closed while saving Beta/)).toBeOnTheScreen();
     expect(screen.getByText('It had finished 1 of 3.')).toBeOnTheScreen();
 

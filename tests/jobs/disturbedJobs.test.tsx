@@ -4,7 +4,7 @@ import type { FakeDevice } from '@/dev/device/createFakeDevice';
 
 import { ALPHA, APPS, BETA, GAMMA, getHeading, getJobRow, holdCopy, startBackup } from './jobSteps';
 import { matchesChecksums } from '../support/backupChecks';
-import { actAndSettle, launchApp, renderApp } from '../support/renderApp';
+import { actAndSettle, relaunchApp, renderApp } from '../support/renderApp';
 import { getListedKeys, pressButton, pressHardwareBack, pressTestId } from '../support/userActions';
 
 const BETA_COPY = { name: 'copyBaseApk', argument: BETA.packageName, phase: 'DURING' } as const;
@@ -73,8 +73,7 @@ describe('in the middle of a batch', () => {
       device.killProcess();
     });
     await startBackup(APPS);
-    screen.unmount();
-    await launchApp(device);
+    await relaunchApp(device);
     expect(screen.getByText(/Sparekeep was closed while saving Beta/)).toBeOnTheScreen();
 
     await pressButton('OK');
@@ -103,8 +102,7 @@ describe('in the middle of a batch', () => {
     expect(getHeading('3 saved')).toBeOnTheScreen();
 
     device.faults.clear();
-    screen.unmount();
-    await launchApp(device);
+    await relaunchApp(device);
     await pressButton('OK');
     await pressTestId('home-tile-backups');
     expect(getListedKeys('backup-row-')).toHaveLength(3);

@@ -5,7 +5,6 @@ import {
   APPS,
   BETA,
   completeBackup,
-  countCalls,
   doublePressButton,
   getHeading,
   holdCopy,
@@ -13,6 +12,7 @@ import {
   selectApps,
   startBackup,
 } from './jobSteps';
+import { countCalls } from '../support/deviceLogs';
 import { actAndSettle, renderApp } from '../support/renderApp';
 import { pressHardwareBack } from '../support/userActions';
 

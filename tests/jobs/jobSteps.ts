@@ -1,9 +1,9 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeDevice } from '@/dev/device/createFakeDevice';
 
 import { actAndSettle } from '../support/renderApp';
-import { longPressTestId, pressButton, pressTestId } from '../support/userActions';
+import { longPressTestId, pressButton, pressTestId, withinTestId } from '../support/userActions';
 
 export const ALPHA = { packageName: 'org.alpha', label: 'Alpha', sizeBytes: 10_000_000 };
 export const BETA = { packageName: 'org.beta', label: 'Beta', sizeBytes: 20_000_000 };
@@ -58,13 +58,9 @@ export function holdCopy(device: FakeDevice, app: AppReference) {
 }
 
 export function getJobRow(app: AppReference) {
-  return within(screen.getByTestId(`job-item-${app.packageName}`));
+  return withinTestId(`job-item-${app.packageName}`);
 }
 
 export function getHeading(name: string) {
   return screen.getByRole('heading', { name });
-}
-
-export function countCalls(device: FakeDevice, name: string): number {
-  return device.calls.filter((call) => call.name === name).length;
 }

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { getListedPackageNames, pressButton, pressTestId } from '@/tests/support/userActions';
+import {
+  getListedPackageNames,
+  pressButton,
+  pressTestId,
+  withinTestId,
+} from '@/tests/support/userActions';
 
 import {
   createAppSpec,
@@ -8,11 +13,10 @@ import {
   openAppDetails,
   openPermissionManager,
   openRiskApps,
-  withinTestId,
 } from './riskActions';
 
-describe('acceptance', () => {
-  it('risk level from permissions: an app that requests only INTERNET is under No Risk', async () => {
+describe('risk and permission review', () => {
+  it('acceptance check 1: an app that requests only INTERNET is under No Risk', async () => {
     await openRiskApps({
       apps: [createAppSpec('Reader', ['INTERNET']), createAppSpec('Scanner', ['CAMERA'])],
     });
@@ -23,7 +27,7 @@ describe('acceptance', () => {
     expect(getListedAppNames()).toEqual(['reader']);
   });
 
-  it('SMS forces MEDIUM: App Details shows the level and names SMS as the reason', async () => {
+  it('acceptance check 2: App Details shows Medium for READ_SMS and names SMS as the reason', async () => {
     await openAppDetails(createAppSpec('Texter', ['READ_SMS']));
 
     const card = withinTestId('risk-card');
@@ -31,7 +35,7 @@ describe('acceptance', () => {
     expect(card.getByText('Asks for SMS (+3). SMS raises the level to Medium.')).toBeOnTheScreen();
   });
 
-  it('sort toggle: the order of a risk tab flips', async () => {
+  it('acceptance check 3: the sort toggle reverses a risk tab', async () => {
     await openRiskApps({
       apps: [createAppSpec('Zeta', ['CAMERA']), createAppSpec('Alpha', ['CAMERA'])],
     });
@@ -43,7 +47,7 @@ describe('acceptance', () => {
     expect(getListedAppNames()).toEqual(['zeta', 'alpha']);
   });
 
-  it('Permission Manager counts: Camera lists as many apps as its button counts', async () => {
+  it('acceptance check 4: Camera lists as many apps as its button counts', async () => {
     await openPermissionManager({
       apps: [
         createAppSpec('Scanner', ['CAMERA']),

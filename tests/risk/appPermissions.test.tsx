@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { actAndSettle } from '@/tests/support/renderApp';
-import { pressButton, pressTestId } from '@/tests/support/userActions';
+import { pressButton, pressTestId, withinTestId } from '@/tests/support/userActions';
 
-import { createAppSpec, openAppDetails, withinTestId } from './riskActions';
+import { createAppSpec, openAppDetails } from './riskActions';
 
 const CAMERA_ROW = 'permission-row-android.permission.CAMERA';
 const OVERLAY_ROW = 'permission-row-android.permission.SYSTEM_ALERT_WINDOW';

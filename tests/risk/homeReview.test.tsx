@@ -3,16 +3,17 @@ import { screen } from '@testing-library/react-native';
 import type { FakeDevice } from '@/dev/device/createFakeDevice';
 import { OWN_PACKAGE_NAME } from '@/dev/device/fakeApp';
 import { MAX_CHANGE_COUNT } from '@/stores/permissionChangeStore';
-import { actAndSettle, launchApp, renderApp } from '@/tests/support/renderApp';
+import { actAndSettle, relaunchApp, renderApp } from '@/tests/support/renderApp';
 import { qualifyPermissions } from '@/tests/support/riskBuilders';
 import {
   getListedKeys,
   pressButton,
   pressHardwareBack,
   pressTestId,
+  withinTestId,
 } from '@/tests/support/userActions';
 
-import { createAppSpec, getListedAppNames, withinTestId } from './riskActions';
+import { createAppSpec, getListedAppNames } from './riskActions';
 
 const HIGH_RISK_PERMISSIONS = ['READ_SMS', 'READ_CONTACTS', 'CALL_PHONE'];
 const torch = createAppSpec('Torch', ['CAMERA']);
@@ -22,12 +23,6 @@ function addSmsToTorch(device: FakeDevice) {
   device.updateApp(torch.packageName, {
     requestedPermissions: qualifyPermissions('CAMERA', 'READ_SMS'),
   });
-}
-
-async function relaunchApp(device: FakeDevice, changeDevice: () => void = () => undefined) {
-  screen.unmount();
-  changeDevice();
-  await launchApp(device);
 }
 
 describe('Worth a look', () => {
@@ -117,10 +112,10 @@ describe('What changed', () => {
   it('starts a new baseline when the stored snapshot is corrupt', async () => {
     const device = await renderApp({ apps: [highRiskApp] });
 
-    await relaunchApp(device, () => device.storedValues.set('permissionChanges', '{"state":'));
+    await relaunchApp(device, () => device.storedValues.set('permission-changes', '{"state":'));
 
     expect(screen.queryByTestId('home-what-changed')).toBeNull();
-    expect(device.storedValues.get('permissionChanges')).toContain(highRiskApp.packageName);
+    expect(device.storedValues.get('permission-changes')).toContain(highRiskApp.packageName);
   });
 
   it('removes the card once opened, and keeps the history in Permission Manager', async () => {
@@ -160,7 +155,7 @@ describe('What changed', () => {
     });
 
     expect(screen.getByText('99 more changes')).toBeOnTheScreen();
-    const storedValue = JSON.parse(device.storedValues.get('permissionChanges') ?? '');
+    const storedValue = JSON.parse(device.storedValues.get('permission-changes') ?? '');
     expect(storedValue.state.changes).toHaveLength(100);
   });
 });

@@ -5,16 +5,12 @@ import {
   pressButton,
   pressHardwareBack,
   pressTestId,
+  selectFilter,
   typeQuery,
+  withinTestId,
 } from '@/tests/support/userActions';
 
-import {
-  createAppSpec,
-  getListedAppNames,
-  openPermissionManager,
-  selectFilter,
-  withinTestId,
-} from './riskActions';
+import { createAppSpec, getListedAppNames, openPermissionManager } from './riskActions';
 
 const smsApps = [
   createAppSpec('Inbox', ['READ_SMS', 'SEND_SMS'], { isSystem: true }),

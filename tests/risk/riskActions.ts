@@ -1,8 +1,6 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-
 import type { FakeDevice, FakeDeviceConfig } from '@/dev/device/createFakeDevice';
 import type { FakeAppSpec } from '@/dev/device/fakeApp';
-import { actAndSettle, renderApp } from '@/tests/support/renderApp';
+import { renderApp } from '@/tests/support/renderApp';
 import { qualifyPermissions } from '@/tests/support/riskBuilders';
 import { getListedPackageNames, pressButton, pressTestId } from '@/tests/support/userActions';
 
@@ -43,17 +41,9 @@ export async function openAppDetails(
   return device;
 }
 
-export async function selectFilter(name: RegExp): Promise<void> {
-  await actAndSettle(() => fireEvent.press(screen.getByRole('radio', { name })));
-}
-
 /** The listed apps that a test created, without the `org.example.` prefix. */
 export function getListedAppNames(): string[] {
   return getListedPackageNames()
     .filter((packageName) => packageName.startsWith('org.example.'))
     .map((packageName) => packageName.replace('org.example.', ''));
-}
-
-export function withinTestId(testId: string) {
-  return within(screen.getByTestId(testId));
 }

@@ -2,18 +2,18 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '@/dev/device/createFakeDevice';
 import { generateApps } from '@/dev/scenarios/generateApps';
-import { actAndSettle, launchApp, renderApp } from '@/tests/support/renderApp';
-import { pressButton, pressHardwareBack, pressTestId } from '@/tests/support/userActions';
+import { actAndSettle, launchApp, relaunchApp, renderApp } from '@/tests/support/renderApp';
+import {
+  pressButton,
+  pressHardwareBack,
+  pressTestId,
+  selectFilter,
+  withinTestId,
+} from '@/tests/support/userActions';
 import { RISK_LEVELS } from '@/types/permission';
 import { sumBy } from '@/utils/sumBy';
 
-import {
-  createAppSpec,
-  getListedAppNames,
-  openRiskApps,
-  selectFilter,
-  withinTestId,
-} from './riskActions';
+import { createAppSpec, getListedAppNames, openRiskApps } from './riskActions';
 
 const HIGH_RISK_PERMISSIONS = ['READ_SMS', 'READ_CONTACTS', 'ACCESS_FINE_LOCATION', 'CAMERA'];
 const userApp = createAppSpec('Chat', HIGH_RISK_PERMISSIONS);
@@ -48,8 +48,7 @@ describe('Risk Apps', () => {
     await selectFilter(/All/);
     await pressButton(/Sort Z to A/);
 
-    screen.unmount();
-    await launchApp(device);
+    await relaunchApp(device);
     await pressTestId('home-tile-risk');
 
     expect(getListedAppNames()).toEqual(['dialer', 'chat']);

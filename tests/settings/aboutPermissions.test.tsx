@@ -1,9 +1,9 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { OWN_PERMISSION_GROUPS } from '@/config/ownPermissions';
 import type { FakeDeviceConfig } from '@/dev/device/createFakeDevice';
 import { actAndSettle, renderApp } from '@/tests/support/renderApp';
-import { pressButton, pressTestId } from '@/tests/support/userActions';
+import { pressButton, pressTestId, withinTestId } from '@/tests/support/userActions';
 
 async function openAboutPermissions(config: FakeDeviceConfig = {}) {
   const device = await renderApp(config);
@@ -12,7 +12,7 @@ async function openAboutPermissions(config: FakeDeviceConfig = {}) {
 }
 
 function getCard(groupId: string) {
-  return within(screen.getByTestId(`own-permission-${groupId}`));
+  return withinTestId(`own-permission-${groupId}`);
 }
 
 describe('About Permissions', () => {

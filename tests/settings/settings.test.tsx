@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createAppTheme } from '@/config/theme';
 import type { FakeDevice, FakeDeviceConfig } from '@/dev/device/createFakeDevice';
-import { actAndSettle, launchApp, renderApp } from '@/tests/support/renderApp';
+import { actAndSettle, relaunchApp, renderApp } from '@/tests/support/renderApp';
 import {
   pressButton,
   pressHardwareBack,
@@ -19,8 +19,7 @@ async function openSettings(config: FakeDeviceConfig = {}) {
 }
 
 async function restartAndOpenSettings(device: FakeDevice) {
-  screen.unmount();
-  await launchApp(device);
+  await relaunchApp(device);
   await pressTestId('home-settings');
 }
 
@@ -56,7 +55,7 @@ describe('theme', () => {
 });
 
 describe('language', () => {
-  it('follows the phone by default', async () => {
+  it('follows the device by default', async () => {
     await openSettings();
 
     await pressButton(/^Language/);

@@ -4,6 +4,8 @@ import { createFakeDevice, type FakeDevice } from '@/dev/device/createFakeDevice
 import { createAppStores, type AppStores } from '@/stores/createAppStores';
 import { startApp } from '@/stores/startApp';
 
+import { flushPromises } from '../support/startStores';
+
 async function startOnDevice() {
   const device = createFakeDevice({
     apps: [{ packageName: 'org.alpha' }, { packageName: 'org.beta' }],
@@ -13,10 +15,6 @@ async function startOnDevice() {
   await flushPromises();
   device.calls.length = 0;
   return { device, stores };
-}
-
-function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
 }
 
 function getCatalogPackageNames(stores: AppStores): string[] {

@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 import {
@@ -26,8 +26,15 @@ export async function renderApp(config: FakeDeviceConfig = {}): Promise<FakeDevi
   return device;
 }
 
-/** Starts a new process on `device`. Call `screen.unmount()` first when the app is running. */
+/** Starts a new process on `device`. For an app that is running, use `relaunchApp`. */
 export async function launchApp(device: FakeDevice): Promise<void> {
   render(<App services={device.restartProcess()} />);
   await actAndSettle();
+}
+
+/** Unmounts the app, runs `changeDevice`, and starts a new process. */
+export async function relaunchApp(device: FakeDevice, changeDevice?: () => void): Promise<void> {
+  screen.unmount();
+  changeDevice?.();
+  await launchApp(device);
 }

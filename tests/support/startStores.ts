@@ -13,6 +13,8 @@ import type { BatchJob } from '@/types/job';
 import type { Notice } from '@/types/notice';
 import type { Prompt, PromptAnswer, PromptKind } from '@/types/prompt';
 
+import { countCalls, getSystemPromptKinds } from './deviceLogs';
+
 /** Null dismisses a prompt, and WAIT leaves it open. */
 type PromptAnswers = { [Kind in PromptKind]?: PromptAnswer<Kind> | null | 'WAIT' };
 
@@ -72,7 +74,7 @@ export async function startStoresOn(device: FakeDevice) {
     getEntry,
     syncBackups: backupStore.getState().syncBackups,
     getPromptKinds: () => prompts.map((prompt) => prompt.kind),
-    getSystemPromptKinds: () => device.prompts.history.map((prompt) => prompt.kind),
+    getSystemPromptKinds: () => getSystemPromptKinds(device),
     /** For each item of the job: SUCCEEDED, its skip reason or its error code. */
     getOutcomes: () =>
       getJob().items.map(({ result }) => {
@@ -82,7 +84,7 @@ export async function startStoresOn(device: FakeDevice) {
     /** The state of each listed backup, by stem. */
     getStates: () =>
       Object.fromEntries(backupStore.getState().entries.map(({ stem, state }) => [stem, state])),
-    countCalls: (name: CallName) => device.calls.filter((call) => call.name === name).length,
+    countCalls: (name: CallName) => countCalls(device, name),
   };
 }
 

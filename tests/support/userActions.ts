@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, RefreshControl } from 'react-native';
 
 import { actAndSettle } from './renderApp';
 
@@ -25,8 +25,22 @@ export async function typeQuery(text: string): Promise<void> {
   await actAndSettle(() => fireEvent.changeText(screen.getByRole('searchbox'), text));
 }
 
+export async function selectFilter(name: RegExp): Promise<void> {
+  await actAndSettle(() => fireEvent.press(screen.getByRole('radio', { name })));
+}
+
+export async function pullToRefresh(): Promise<void> {
+  const refreshControl = screen.UNSAFE_getAllByType(RefreshControl).at(-1);
+  if (!refreshControl) throw new Error('Expected a RefreshControl, but none is mounted');
+  await actAndSettle(() => fireEvent(refreshControl, 'refresh'));
+}
+
 export async function pressHardwareBack(): Promise<void> {
   await actAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+export function withinTestId(testId: string) {
+  return within(screen.getByTestId(testId));
 }
 
 /** The package names of the visible app rows, in list order. */

@@ -1,9 +1,15 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { FakeDeviceConfig } from '@/dev/device/createFakeDevice';
 
 import { actAndSettle, renderApp } from '../support/renderApp';
-import { getListedPackageNames, pressButton, pressTestId, pressText } from '../support/userActions';
+import {
+  getListedPackageNames,
+  pressButton,
+  pressTestId,
+  pressText,
+  withinTestId,
+} from '../support/userActions';
 
 const APPS = [
   {
@@ -68,9 +74,7 @@ describe('Uninstaller with usage access', () => {
 
   it('says "No recorded use" for an app without a record', async () => {
     await openUninstaller();
-    expect(
-      within(screen.getByTestId('app-row-org.unopened')).getByText('No recorded use'),
-    ).toBeOnTheScreen();
+    expect(withinTestId('app-row-org.unopened').getByText('No recorded use')).toBeOnTheScreen();
   });
 
   it.each([
@@ -119,6 +123,13 @@ describe('Uninstaller without usage access', () => {
     await pressText("Find apps you don't use");
     expect(screen.getByText('Allow usage access?')).toBeOnTheScreen();
     expect(device.prompts.history).toEqual([]);
+  });
+
+  it('links the explanation to About Permissions', async () => {
+    await openUninstaller({ hasUsageAccess: false });
+    await pressText("Find apps you don't use");
+    await pressButton('About Permissions');
+    expect(screen.getByText('Nothing is collected or shared')).toBeOnTheScreen();
   });
 
   it('shows the filters once the access is granted', async () => {

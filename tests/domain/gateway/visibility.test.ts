@@ -1,7 +1,7 @@
 import { isVisibilityLimited } from '@/domain/gateway/visibility';
 import type { VisibilityFacts } from '@/types/nativeFacts';
 
-const NEW_PHONE: VisibilityFacts = {
+const NEW_DEVICE: VisibilityFacts = {
   hasQueryAllPackagesPermission: null,
   hasVendorListPermission: null,
   ownPackageName: 'app.sparekeep',
@@ -9,8 +9,8 @@ const NEW_PHONE: VisibilityFacts = {
 };
 
 describe('isVisibilityLimited', () => {
-  it('is false for a phone with no other user app and no permission to grant', () => {
-    expect(isVisibilityLimited(NEW_PHONE)).toBe(false);
+  it('is false for a device with no other user app and no permission to grant', () => {
+    expect(isVisibilityLimited(NEW_DEVICE)).toBe(false);
   });
 
   it.each([
@@ -19,6 +19,6 @@ describe('isVisibilityLimited', () => {
     { listedPackageNames: ['android'] },
     { listedPackageNames: ['app.sparekeep'] },
   ])('is true for %j', (overrides) => {
-    expect(isVisibilityLimited({ ...NEW_PHONE, ...overrides })).toBe(true);
+    expect(isVisibilityLimited({ ...NEW_DEVICE, ...overrides })).toBe(true);
   });
 });

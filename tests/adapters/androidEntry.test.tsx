@@ -22,7 +22,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-describe('the phone entry', () => {
+describe('the Android entry', () => {
   it("hides the splash screen and lists the native module's apps", async () => {
     resetNativeModule();
     nativeModule.listPackages.mockResolvedValue([createPackageFacts({ label: 'Field Notes' })]);
