@@ -101,7 +101,7 @@ export async function loadDevice(): Promise<LoadedDevice> {
   };
 }
 
-/** Erases the device's files and the app's state. Shared files stay, as if sent to a new phone. */
+/** Erases the device's files and the app's state. Shared files stay, as if sent to a new device. */
 export async function resetDevice(scenario: ScenarioName): Promise<LoadedDevice> {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key !== SHARED_FILES_KEY));

@@ -39,8 +39,8 @@ export interface JobContext extends StorageContext {
   reportProgress(step: JobStep, completedBytes?: number): void;
   isCancelRequested(): boolean;
   /**
-   * Recovers and syncs now, and again during and after the job. The records of `retainedStems` are marked
-   * FILE_MISSING instead of removed, so that the job can report them.
+   * Recovers and syncs now, and again during and after the job. The records of `retainedStems`
+   * are marked FILE_MISSING instead of removed, so that the job can report them.
    */
   syncBackups(retainedStems?: string[]): Promise<void>;
   getCatalog(): AppCatalog;

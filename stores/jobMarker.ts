@@ -16,7 +16,7 @@ const markerSchema = v.object({
 
 export type JobMarker = ReturnType<typeof createJobMarker>;
 
-/** A stored note of the running item. One that exists at startup means the process was ended. */
+/** Persists the running item. A marker that exists at startup means that the process ended. */
 export function createJobMarker(dependencies: PersistenceDependencies) {
   const storage = createValidatedStorage<PromptDetails<'JOB_INTERRUPTED'>>(
     dependencies,

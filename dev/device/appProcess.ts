@@ -17,7 +17,7 @@ export function createAppProcess(prompts: PromptQueue) {
   const isInForeground = () => !hasUserLeft && !hasOpenPrompt;
 
   /** Never settles once the process has ended. */
-  function continueIfAlive(): Promise<void> {
+  function suspendIfKilled(): Promise<void> {
     return isAlive ? Promise.resolve() : createDeferred().promise;
   }
 
@@ -41,7 +41,7 @@ export function createAppProcess(prompts: PromptQueue) {
     packageEvents,
     foregroundEvents,
     isInForeground,
-    continueIfAlive,
+    suspendIfKilled,
     /** The installer session that `cancelInstall` abandons. */
     installSession: null as { abandon(): void } | null,
     /** Applies `onAnswer` before the app resumes, so that foreground listeners see its effect. */
@@ -50,7 +50,7 @@ export function createAppProcess(prompts: PromptQueue) {
       onAnswer: (isConfirmed: boolean) => Result,
     ): Promise<Result> {
       return showPrompt(prompt).then(async (isConfirmed) => {
-        await continueIfAlive();
+        await suspendIfKilled();
         hasOpenPrompt = false;
         try {
           return onAnswer(isConfirmed);

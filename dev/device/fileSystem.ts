@@ -109,7 +109,7 @@ export function createFileSystem(
     if (getKey(sourcePath) === getKey(destinationPath)) return;
     const sizeBytes = getContentSizeBytes(content);
     const modifiedAtMs = getNode(sourcePath)?.modifiedAtMs;
-    // A rename needs no space, so the source's space is lent to the write.
+    // A rename needs no space, so the source's space is released before the write.
     settings.freeSpaceBytes += sizeBytes;
     try {
       writeFile(destinationPath, content, modifiedAtMs);

@@ -17,12 +17,12 @@ export function createProcessStorage(
   appProcess: AppProcess,
 ): KeyValueStorage {
   async function prepareRead(key: string): Promise<void> {
-    await appProcess.continueIfAlive();
+    await appProcess.suspendIfKilled();
     if (faults.consumeReadRejection(key)) throw new Error(`Injected read failure for ${key}`);
   }
 
   async function prepareWrite(key: string): Promise<void> {
-    await appProcess.continueIfAlive();
+    await appProcess.suspendIfKilled();
     if (faults.isRejectingStorageWrites()) throw new Error(`Injected write failure for ${key}`);
   }
 

@@ -18,7 +18,7 @@ export function createFakeSystemUi(state: DeviceState, appProcess: AppProcess): 
 
   return {
     async shareFile(path, mimeType) {
-      await appProcess.continueIfAlive();
+      await appProcess.suspendIfKilled();
       const content = state.fileSystem.getNode(path)?.content;
       if (!content || (isSharedPath(path) && !state.settings.hasStorageAccess)) {
         throw new AppError('SHARE_FAILED', `Cannot read ${path}`);
@@ -29,7 +29,7 @@ export function createFakeSystemUi(state: DeviceState, appProcess: AppProcess): 
       await closing;
     },
     async pickDocuments() {
-      await appProcess.continueIfAlive();
+      await appProcess.suspendIfKilled();
       return appProcess.runPrompt({ kind: 'DOCUMENT_PICKER' }, (isConfirmed) =>
         isConfirmed ? state.selectedDocuments.map(grantDocument) : [],
       );
@@ -48,7 +48,7 @@ export function createFakeSystemUi(state: DeviceState, appProcess: AppProcess): 
     },
     addForegroundListener: appProcess.foregroundEvents.subscribe,
     async waitForForeground() {
-      await appProcess.continueIfAlive();
+      await appProcess.suspendIfKilled();
       if (appProcess.isInForeground()) return;
       const resumption = createDeferred();
       const unsubscribe = appProcess.foregroundEvents.subscribe(resumption.resolve);

@@ -5,7 +5,7 @@ import type { Random } from './random';
 
 const EARLIEST_INSTALL_DATE = '2022-01-01T12:00:00.000Z';
 
-/** Invents the facts that depend on a phone rather than on an app's manifest. */
+/** Invents the facts that depend on a device rather than on an app's manifest. */
 export function generateAppHistory(random: Random) {
   const installDate = addDays(EARLIEST_INSTALL_DATE, random.getInteger(0, 1_200));
   const majorVersion = random.getInteger(1, 14);

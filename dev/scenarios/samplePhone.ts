@@ -52,7 +52,7 @@ export function createSampleApps(): FakeAppSpec[] {
   return [...(userApps as SampleApp[]).map(toAppSpec), ...createSystemApps()];
 }
 
-/** A phone on which the owner has installed nothing but this app. */
-export function createNewPhoneApps(): FakeAppSpec[] {
+/** The system apps and this app. */
+export function createPreinstalledApps(): FakeAppSpec[] {
   return createSampleApps().filter((app) => app.isSystem || app.packageName === OWN_PACKAGE_NAME);
 }

@@ -63,7 +63,7 @@ export async function verifyBackup(context: JobContext, stem: string): Promise<V
     if (backup.manifest && record.hasManifest) {
       backupIndex.putRecord(createVerifiedRecord(record));
     } else if (record.hasManifest) {
-      // The manifest decayed without a change that sync can see, so sync must read it again.
+      // The manifest is corrupt at an unchanged size and time, so sync must read it again.
       backupIndex.putRecord({ ...record, hasManifest: false, verifiedAt: null, fingerprint: null });
     }
     return backup;

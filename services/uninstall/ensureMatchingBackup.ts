@@ -68,7 +68,7 @@ export async function ensureMatchingBackup(
     throw new AppError('INSTALL_TARGET_SDK_TOO_OLD', message);
   }
   const backup = await findOrSaveBackup(context, snapshot);
-  // Free space today says nothing about the day of the reinstall.
+  // `freeSpaceBytes` is unlimited, because the free space at reinstall time is unknown.
   assertInstallable(context, await inspectBackup(context, backup), Infinity);
   return backup;
 }

@@ -93,7 +93,7 @@ function createUninstallPlan(
   };
 }
 
-/** Each removal makes room for the next backup, so the job is blocked only if no app fits. */
+/** Each removal frees space for the next backup, so the job is blocked only if no app fits. */
 function getSmallestSaveBytes(apps: InstalledApp[], records: BackupRecord[]): number {
   const unsavedApps = getAppsWithoutCurrentBackup(apps, records);
   if (unsavedApps.length < apps.length) return 0;

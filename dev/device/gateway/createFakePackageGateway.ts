@@ -29,11 +29,11 @@ export function createFakePackageGateway(
   async function waitForLatency(): Promise<void> {
     const { latencyMs } = state.settings;
     if (latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, latencyMs));
-    await appProcess.continueIfAlive();
+    await appProcess.suspendIfKilled();
   }
 
   async function runCall(call: GatewayCall): Promise<unknown> {
-    await appProcess.continueIfAlive();
+    await appProcess.suspendIfKilled();
     state.calls.push(call);
     const dueFaults = state.faults.selectFaults(call);
 
@@ -41,7 +41,7 @@ export function createFakePackageGateway(
       for (const fault of dueFaults) {
         if (fault.phase === phase) await fault.run();
       }
-      await appProcess.continueIfAlive();
+      await appProcess.suspendIfKilled();
     }
 
     const reachMidpoint = () => runFaults('DURING');

@@ -34,7 +34,7 @@ export const queryCalls: FakeCalls<Omit<PackageQueryGateway, 'addPackageChangeLi
       hasQueryAllPackagesPermission: true,
       hasVendorListPermission: !settings.isVisibilityLimited,
       ownPackageName: OWN_PACKAGE_NAME,
-      // Every phone has these two, although a configuration need not list them.
+      // Every device has these two, although a configuration need not list them.
       listedPackageNames: ['android', OWN_PACKAGE_NAME],
     }),
   }),
@@ -95,7 +95,7 @@ export const queryCalls: FakeCalls<Omit<PackageQueryGateway, 'addPackageChangeLi
     cacheDirectory: CACHE_DIRECTORY,
   }),
 
-  // Most platform permissions that the app does not describe have no description on a phone either.
+  // Most platform permissions that the app does not describe have no description in Android either.
   getPermissionDescription({ settings }, permissionName) {
     const isPlatformPermission = permissionName.startsWith(PLATFORM_PERMISSION_PREFIX);
     const undescribedText = isPlatformPermission ? { label: null, description: null } : null;
