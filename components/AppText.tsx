@@ -1,7 +1,7 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { TYPOGRAPHY, type Palette, type Tone } from '@/config/theme';
-import { usePalette } from '@/providers/useAppTheme';
+import { TYPOGRAPHY, type Tone } from '@/config/theme';
+import { createStyleHook } from '@/providers/useAppTheme';
 
 type TextColor = 'default' | 'secondary' | Tone;
 
@@ -21,21 +21,36 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const palette = usePalette();
-  // An explicit alignment keeps a right-to-left app label beside its icon.
-  const textAlign = isCentered ? 'center' : 'left';
+  const colorStyles = useColorStyles();
   const isHeading = variant === 'title' || variant === 'display';
   return (
     <Text
       maxFontSizeMultiplier={isHeading ? MAX_HEADING_FONT_SCALE : undefined}
       {...textProps}
-      style={[TYPOGRAPHY[variant], { color: getTextColor(palette, color), textAlign }, style]}
+      style={[
+        styles[variant],
+        colorStyles[color],
+        isCentered ? styles.centered : styles.leading,
+        style,
+      ]}
     />
   );
 }
 
-function getTextColor(palette: Palette, color: TextColor): string {
-  if (color === 'default') return palette.text;
-  if (color === 'secondary') return palette.secondaryText;
-  return palette.tones[color].foreground;
-}
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  centered: { textAlign: 'center' },
+  // An explicit alignment keeps a right-to-left app label beside its icon.
+  leading: { textAlign: 'left' },
+});
+
+const useColorStyles = createStyleHook(({ text, secondaryText, tones }) => ({
+  default: { color: text },
+  secondary: { color: secondaryText },
+  primary: { color: tones.primary.foreground },
+  success: { color: tones.success.foreground },
+  info: { color: tones.info.foreground },
+  warning: { color: tones.warning.foreground },
+  error: { color: tones.error.foreground },
+  neutral: { color: tones.neutral.foreground },
+}));

@@ -1,5 +1,9 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
-import { Checkbox, RadioButton } from 'react-native-paper';
+import { Checkbox } from 'react-native-paper';
+
+import { usePalette } from '@/providers/useAppTheme';
 
 // These marks only draw. The row around them takes the press and carries the role and state.
 
@@ -12,14 +16,11 @@ export function CheckMark({ isChecked }: { isChecked: boolean }) {
 }
 
 export function RadioMark({ isChecked }: { isChecked: boolean }) {
-  return (
-    <View aria-hidden style={styles.mark}>
-      <RadioButton.Android
-        role="presentation"
-        value=""
-        status={isChecked ? 'checked' : 'unchecked'}
-      />
-    </View>
+  const { primary, secondaryText } = usePalette();
+  return isChecked ? (
+    <CircleCheck size={22} color={primary} />
+  ) : (
+    <Circle size={22} color={secondaryText} />
   );
 }
 

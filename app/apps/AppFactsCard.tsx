@@ -7,8 +7,8 @@ import { ANDROID_RELEASES } from '@/config/androidReleases';
 import { APP_STORE_NAMES } from '@/config/appStores';
 import { SPACING } from '@/config/theme';
 import { isPlaceholderDate } from '@/domain/apps/appFacts';
+import { useFormatters } from '@/providers/LanguageProvider';
 import { useAppStore } from '@/providers/StoresProvider';
-import { useFormatters } from '@/providers/useFormatters';
 import type { InstalledApp } from '@/types/app';
 
 const MIN_FACT_WIDTH = 110;

@@ -6,7 +6,7 @@ import type { RowContentProps } from '@/components/list/RowContent';
 import { SpecialAccessBadge } from '@/components/risk/SpecialAccessBadge';
 import { getAppIconSource, isPlaceholderDate } from '@/domain/apps/appFacts';
 import type { AppWithUsage } from '@/domain/apps/usage';
-import { useFormatters } from '@/providers/useFormatters';
+import { useFormatters } from '@/providers/LanguageProvider';
 import type { AppSortKey } from '@/types/settings';
 
 /** What every app row shows. A list that is sorted by a date also shows that date. */

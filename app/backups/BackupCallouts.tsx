@@ -3,8 +3,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/Callout';
+import { useFormatters } from '@/providers/LanguageProvider';
 import { useBackupStore, useStores } from '@/providers/StoresProvider';
-import { useFormatters } from '@/providers/useFormatters';
 import { sumBy } from '@/utils/sumBy';
 
 import { getStem } from './getStem';

@@ -7,7 +7,7 @@ import { RowContent } from '@/components/list/RowContent';
 import { ActionRows } from '@/components/overlay/ActionRows';
 import { Sheet } from '@/components/overlay/Sheet';
 import { SPACING } from '@/config/theme';
-import { useFormatters } from '@/providers/useFormatters';
+import { useFormatters } from '@/providers/LanguageProvider';
 import type { BackupEntry } from '@/types/backup';
 
 import { STATE_APPEARANCE } from './BackupStateBadge';

@@ -11,9 +11,9 @@ import { useIsSelecting } from '@/components/selection/useSelection';
 import { SPACING } from '@/config/theme';
 import { getMissingAppsChecklist, isPreselected } from '@/domain/backup/checklists';
 import { getAppsWithOutdatedBackup } from '@/domain/backup/currentBackups';
+import { useFormatters } from '@/providers/LanguageProvider';
 import { useAppStore, useBackupStore, useStores } from '@/providers/StoresProvider';
 import { createStyleHook } from '@/providers/useAppTheme';
-import { useFormatters } from '@/providers/useFormatters';
 import type { SelectionStore } from '@/stores/selectionStore';
 import type { BackupEntry } from '@/types/backup';
 

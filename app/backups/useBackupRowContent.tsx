@@ -7,8 +7,8 @@ import { Badge } from '@/components/Badge';
 import type { RowContentProps } from '@/components/list/RowContent';
 import { getBackupIconSource } from '@/domain/backup/entries';
 import { createStem, getFileName, isStagingStem } from '@/domain/backup/paths';
+import { useFormatters } from '@/providers/LanguageProvider';
 import { useBackupStore } from '@/providers/StoresProvider';
-import { useFormatters } from '@/providers/useFormatters';
 import type { BackupEntry } from '@/types/backup';
 
 import { BackupStateBadge } from './BackupStateBadge';

@@ -1,4 +1,4 @@
-import { useFormatters } from '@/providers/useFormatters';
+import { useFormatters } from '@/providers/LanguageProvider';
 import type { BackupRecord } from '@/types/backup';
 import { sumBy } from '@/utils/sumBy';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { filterByAppType } from '@/domain/apps/appFacts';
+import { useFormatters } from '@/providers/LanguageProvider';
 import { useAppStore, useBackupStore } from '@/providers/StoresProvider';
-import { useFormatters } from '@/providers/useFormatters';
 import type { BackupState } from '@/types/backup';
 import { sumBy } from '@/utils/sumBy';
 

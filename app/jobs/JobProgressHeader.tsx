@@ -5,9 +5,9 @@ import { ProgressBar } from 'react-native-paper';
 
 import { AppText } from '@/components/AppText';
 import { SPACING } from '@/config/theme';
+import { useFormatters } from '@/providers/LanguageProvider';
 import { useJobStore } from '@/providers/StoresProvider';
 import { createStyleHook } from '@/providers/useAppTheme';
-import { useFormatters } from '@/providers/useFormatters';
 import type { BatchJob, JobItem } from '@/types/job';
 import { sumBy } from '@/utils/sumBy';
 

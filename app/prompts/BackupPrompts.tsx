@@ -10,7 +10,7 @@ import { CheckMark } from '@/components/CheckMark';
 import { OptionRow } from '@/components/OptionRow';
 import { AlertDialog } from '@/components/overlay/AlertDialog';
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
-import { useFormatters } from '@/providers/useFormatters';
+import { useFormatters } from '@/providers/LanguageProvider';
 
 import { getConfirmHandlers, type PromptProps } from './promptProps';
 

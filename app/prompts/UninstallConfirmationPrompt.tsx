@@ -11,8 +11,8 @@ import { RowContent } from '@/components/list/RowContent';
 import { Sheet } from '@/components/overlay/Sheet';
 import { SheetList } from '@/components/overlay/SheetList';
 import { SPACING } from '@/config/theme';
+import { useFormatters } from '@/providers/LanguageProvider';
 import { createStyleHook } from '@/providers/useAppTheme';
-import { useFormatters } from '@/providers/useFormatters';
 import type { PromptDetails, UninstallCandidate } from '@/types/prompt';
 
 import type { PromptProps } from './promptProps';

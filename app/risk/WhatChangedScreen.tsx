@@ -13,8 +13,8 @@ import { CatalogList } from '@/components/risk/CatalogList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { getAppIconSource } from '@/domain/apps/appFacts';
+import { useFormatters } from '@/providers/LanguageProvider';
 import { useAppStore, usePermissionChangeStore } from '@/providers/StoresProvider';
-import { useFormatters } from '@/providers/useFormatters';
 import type { PermissionChange } from '@/types/permission';
 
 import { useChangeText } from './useChangeText';

@@ -3,7 +3,7 @@ import ScanEye from 'lucide-react-native/icons/scan-eye';
 import { useTranslation } from 'react-i18next';
 
 import { LinkCard } from '@/components/risk/LinkCard';
-import { useFormatters } from '@/providers/useFormatters';
+import { useFormatters } from '@/providers/LanguageProvider';
 
 import { useReviewCandidates } from './useReviewCandidates';
 

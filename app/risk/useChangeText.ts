@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { assessRisk } from '@/domain/risk/assessRisk';
-import { useFormatters } from '@/providers/useFormatters';
+import { useFormatters } from '@/providers/LanguageProvider';
 import type { PermissionChange } from '@/types/permission';
 
 /** Describes `change` in one or two sentences. */

@@ -5,9 +5,9 @@ import { AccessibilityInfo } from 'react-native';
 import FlashMessage, { showMessage } from 'react-native-flash-message';
 import { useStore } from 'zustand';
 
+import { useFormatters } from '@/providers/LanguageProvider';
 import { useStores } from '@/providers/StoresProvider';
 import { useIsMotionReduced } from '@/providers/useAppTheme';
-import { useFormatters } from '@/providers/useFormatters';
 import type { Notice } from '@/types/notice';
 
 import { NoticeCard, type NoticeType } from './NoticeCard';

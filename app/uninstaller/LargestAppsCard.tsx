@@ -5,8 +5,8 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { SPACING } from '@/config/theme';
 import { sortApps } from '@/domain/apps/sortApps';
+import { useFormatters } from '@/providers/LanguageProvider';
 import { createStyleHook } from '@/providers/useAppTheme';
-import { useFormatters } from '@/providers/useFormatters';
 import type { InstalledApp } from '@/types/app';
 
 const BAR_COUNT = 4;

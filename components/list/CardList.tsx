@@ -10,6 +10,10 @@ import { useRefreshControl } from '../useRefreshControl';
 // FlashList otherwise follows the first visible row when the order changes.
 const NO_POSITION_MAINTENANCE = { disabled: true };
 
+// Each batch of the first render costs a layout pass. FlashList's default of 2 rows needs five.
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 5 };
+const DRAW_DISTANCE = 250;
+
 interface CardListProps<Item> {
   items: readonly Item[];
   getKey(item: NoInfer<Item>): string;
@@ -52,6 +56,8 @@ export function CardList<Item>({
       ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
+      overrideProps={FIRST_RENDER_OPTIONS}
+      drawDistance={DRAW_DISTANCE}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/config/theme';
+import { useFormatters } from '@/providers/LanguageProvider';
 import { usePalette } from '@/providers/useAppTheme';
-import { useFormatters } from '@/providers/useFormatters';
 import type { RiskAssessment } from '@/types/permission';
 
 import { AppText } from '../AppText';

@@ -3,7 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { createFakeDevice } from '@/dev/device/createFakeDevice';
 import { createMemoryStorage } from '@/dev/device/keyValueStorage';
-import * as formatters from '@/utils/formatters';
+import * as sorting from '@/domain/apps/sortApps';
 
 import { actAndSettle, launchApp, renderApp } from '../support/renderApp';
 import { getListedPackageNames, pressButton, pressTestId, pressText } from '../support/userActions';
@@ -99,7 +99,7 @@ describe('recovery screen', () => {
   it('replaces a screen that throws while rendering', async () => {
     await renderApp({ apps: APPS });
     jest.spyOn(console, 'error').mockImplementation(() => undefined);
-    jest.spyOn(formatters, 'getFormatters').mockImplementation(() => {
+    jest.spyOn(sorting, 'sortApps').mockImplementation(() => {
       throw new Error('Render failure');
     });
     await pressTestId('home-tile-user-apps');

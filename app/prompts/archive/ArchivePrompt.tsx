@@ -10,7 +10,7 @@ import { OptionRow } from '@/components/OptionRow';
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { Sheet } from '@/components/overlay/Sheet';
 import { SPACING } from '@/config/theme';
-import { useFormatters } from '@/providers/useFormatters';
+import { useFormatters } from '@/providers/LanguageProvider';
 import type { ArchivePromptDefinitions } from '@/types/archive';
 import type { Prompt } from '@/types/prompt';
 
