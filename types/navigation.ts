@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { PermissionArea, RiskLevel } from './permission';
+import type { PermissionArea } from './permission';
 import type { AppTypeFilter } from './settings';
 
 export type RouteParams = {
@@ -11,7 +11,7 @@ export type RouteParams = {
   Uninstaller: undefined;
   Backups: undefined;
   BackupChecklist: { kind: 'RESTORE_MISSING' | 'REMOVE_OLDER' };
-  RiskApps: { level: RiskLevel } | undefined;
+  RiskApps: undefined;
   WorthALook: undefined;
   WhatChanged: undefined;
   PermissionManager: undefined;

@@ -19,14 +19,14 @@ export function AppFactsCard({ app }: { app: InstalledApp }) {
   const installerName = useInstallerName(app);
   const release = ANDROID_RELEASES[app.targetSdkVersion];
   const describeDate = (isoDate: string) =>
-    isPlaceholderDate(isoDate) ? t('apps.cameWithPhone') : formatDate(isoDate);
+    isPlaceholderDate(isoDate) ? t('apps.preinstalled') : formatDate(isoDate);
   return (
     <Card style={styles.card}>
       <Fact label={t('details.version')} value={`${app.versionName} (${app.versionCode})`} />
       <Fact
         label={t('details.size')}
         value={formatMegabytes(app.sizeBytes)}
-        note={t('backups.partCount', { count: app.splitApkCount + 1 })}
+        note={t('backups.apkCount', { count: app.splitApkCount + 1 })}
       />
       <Fact label={t('details.installed')} value={describeDate(app.installedAt)} />
       <Fact label={t('details.updated')} value={describeDate(app.updatedAt)} />

@@ -6,13 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button';
 import { EmptyState, NoMatchesState } from '@/components/EmptyState';
-import { CardList } from '@/components/list/CardList';
-import { CatalogBoundary } from '@/components/list/CatalogBoundary';
+import { CatalogList } from '@/components/list/CatalogList';
 import { BottomBar, Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { SelectionHeader } from '@/components/selection/SelectionHeader';
 import { useSelectedItems, useSelection } from '@/components/selection/useSelection';
-import { VisibilityBanner } from '@/components/VisibilityBanner';
 import { canUninstallApp, getPackageName } from '@/domain/apps/appFacts';
 import { filterByQuery } from '@/domain/apps/search';
 import { sortApps } from '@/domain/apps/sortApps';
@@ -33,7 +31,6 @@ export function AppListScreen({ route, navigation }: ScreenProps<'AppList'>) {
   const apps = useAppStore((state) =>
     appType === 'USER' ? state.catalog.userApps : state.catalog.systemApps,
   );
-  const refreshApps = useAppStore((state) => state.refreshApps);
   const sort = useSettingsStore((settings) => settings.appListSort);
   const [query, setQuery] = useState('');
   const [openPackageName, setOpenPackageName] = useState<string | null>(null);
@@ -56,44 +53,38 @@ export function AppListScreen({ route, navigation }: ScreenProps<'AppList'>) {
       >
         <SearchField placeholder={t('common.searchPlaceholder')} onQueryChange={setQuery} />
       </SelectionHeader>
-      <CatalogBoundary>
-        <CardList
-          items={visibleApps}
-          getKey={getPackageName}
-          renderItem={(app) => (
-            <AppListRow
-              app={app}
-              sortKey={sort.key}
-              selection={selection}
-              onOpen={setOpenPackageName}
+      <CatalogList
+        items={visibleApps}
+        getKey={getPackageName}
+        renderItem={(app) => (
+          <AppListRow
+            app={app}
+            sortKey={sort.key}
+            selection={selection}
+            onOpen={setOpenPackageName}
+          />
+        )}
+        header={
+          <AppListCaption
+            selection={selection}
+            apps={apps}
+            visibleApps={visibleApps}
+            hint={t('selection.hint')}
+          />
+        }
+        emptyState={
+          query === '' ? (
+            <EmptyState
+              icon={LayoutGrid}
+              title={t(`apps.empty.${appType}`)}
+              message={t(`apps.emptyHint.${appType}`)}
             />
-          )}
-          header={
-            <>
-              <VisibilityBanner />
-              <AppListCaption
-                selection={selection}
-                apps={apps}
-                visibleApps={visibleApps}
-                hint={t('selection.hint')}
-              />
-            </>
-          }
-          emptyState={
-            query === '' ? (
-              <EmptyState
-                icon={LayoutGrid}
-                title={t(`apps.empty.${appType}`)}
-                message={t(`apps.emptyHint.${appType}`)}
-              />
-            ) : (
-              <NoMatchesState />
-            )
-          }
-          scrollResetKey={[query, sort.key, sort.order].join()}
-          onRefresh={refreshApps}
-        />
-      </CatalogBoundary>
+          ) : (
+            <NoMatchesState />
+          )
+        }
+        scrollResetKey={[query, sort.key, sort.order].join()}
+      />
       <SelectionBar selection={selection} apps={apps} />
       {openApp && (
         <AppOptionsSheet

@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { EmptyState, NoMatchesState } from '@/components/EmptyState';
-import { CardList } from '@/components/list/CardList';
-import { CatalogBoundary } from '@/components/list/CatalogBoundary';
+import { CatalogList } from '@/components/list/CatalogList';
 import { ListRow } from '@/components/list/ListRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SearchField } from '@/components/SearchField';
-import { VisibilityBanner } from '@/components/VisibilityBanner';
 import { getPackageName } from '@/domain/apps/appFacts';
 import { filterByQuery } from '@/domain/apps/search';
 import { useAppStore } from '@/providers/StoresProvider';
@@ -23,7 +21,6 @@ import { useAppRowContent } from './useAppRowContent';
 export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   const { t } = useTranslation();
   const apps = useAppStore((state) => state.catalog.apps);
-  const refreshApps = useAppStore((state) => state.refreshApps);
   const [query, setQuery] = useState('');
   const results = query === '' ? [] : filterByQuery(apps, query);
   const openDetails = (packageName: string) => navigation.navigate('AppDetails', { packageName });
@@ -37,36 +34,30 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
           onQueryChange={setQuery}
         />
       </ScreenHeader>
-      <CatalogBoundary>
-        <CardList
-          items={results}
-          getKey={getPackageName}
-          renderItem={(app) => <SearchResultRow app={app} onOpen={openDetails} />}
-          header={
-            <>
-              <VisibilityBanner />
-              {results.length > 0 && (
-                <AppText variant="caption" color="secondary" accessibilityLiveRegion="polite">
-                  {t('search.resultCount', { count: results.length })}
-                </AppText>
-              )}
-            </>
-          }
-          emptyState={
-            query === '' ? (
-              <EmptyState
-                icon={Search}
-                title={t('search.introTitle')}
-                message={t('search.introMessage')}
-              />
-            ) : (
-              <NoMatchesState />
-            )
-          }
-          scrollResetKey={query}
-          onRefresh={refreshApps}
-        />
-      </CatalogBoundary>
+      <CatalogList
+        items={results}
+        getKey={getPackageName}
+        renderItem={(app) => <SearchResultRow app={app} onOpen={openDetails} />}
+        header={
+          results.length > 0 && (
+            <AppText variant="caption" color="secondary" accessibilityLiveRegion="polite">
+              {t('search.resultCount', { count: results.length })}
+            </AppText>
+          )
+        }
+        emptyState={
+          query === '' ? (
+            <EmptyState
+              icon={Search}
+              title={t('search.introTitle')}
+              message={t('search.introMessage')}
+            />
+          ) : (
+            <NoMatchesState />
+          )
+        }
+        scrollResetKey={query}
+      />
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ export function useAppRowContent(app: AppWithUsage, sortKey: AppSortKey = 'NAME'
 
   function describeDate(key: 'apps.installedOn' | 'apps.updatedOn', isoDate: string): string {
     return isPlaceholderDate(isoDate)
-      ? t('apps.cameWithPhone')
+      ? t('apps.preinstalled')
       : t(key, { date: formatDate(isoDate) });
   }
 

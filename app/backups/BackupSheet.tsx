@@ -47,7 +47,7 @@ function StateExplanation({ backup }: { backup: BackupEntry }) {
       <Callout {...STATE_APPEARANCE[state]} title={t(`backups.state.${state}`)} message={message} />
       {verifiedAt && (
         <AppText variant="caption" color="secondary">
-          {t('backups.partCount', { count: backup.splitApkCount + 1 })}
+          {t('backups.apkCount', { count: backup.splitApkCount + 1 })}
           {' · '}
           {t('backups.verifiedOn', { date: formatDate(verifiedAt) })}
         </AppText>

@@ -14,7 +14,7 @@ import { createStyleHook } from '@/providers/useAppTheme';
 
 import {
   BACKUP_PROCEDURE,
-  NEW_PHONE_PROCEDURE,
+  NEW_DEVICE_PROCEDURE,
   RESTORE_PROCEDURE,
   UNINSTALL_PROCEDURE,
   type GuideProcedure,
@@ -38,7 +38,7 @@ export function HowToUseScreen() {
         </Card>
         <Card style={styles.card}>
           <Procedure procedure={RESTORE_PROCEDURE} />
-          <Procedure procedure={NEW_PHONE_PROCEDURE} isSubsection />
+          <Procedure procedure={NEW_DEVICE_PROCEDURE} isSubsection />
           <Button
             variant="secondary"
             label={t('howToUse.openBackups')}

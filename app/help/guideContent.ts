@@ -47,11 +47,11 @@ export const RESTORE_PROCEDURE: GuideProcedure = {
   notes: [],
 };
 
-export const NEW_PHONE_PROCEDURE: GuideProcedure = {
-  id: 'newPhone',
+export const NEW_DEVICE_PROCEDURE: GuideProcedure = {
+  id: 'newDevice',
   steps: [
     { id: 'saveEverything', icon: Archive },
-    { id: 'copyFolder', icon: Laptop },
+    { id: 'copyDirectory', icon: Laptop },
     { id: 'installSparekeep', icon: Smartphone },
     { id: 'restoreMissing', icon: ListChecks },
   ],
@@ -61,7 +61,7 @@ export const NEW_PHONE_PROCEDURE: GuideProcedure = {
 export const UNINSTALL_PROCEDURE: GuideProcedure = {
   id: 'uninstall',
   steps: [
-    { id: 'tickApps', icon: ListChecks },
+    { id: 'checkApps', icon: ListChecks },
     { id: 'chooseUninstall', icon: Trash },
     { id: 'confirmUninstall', icon: CircleCheck },
   ],

@@ -43,7 +43,7 @@ export function getResultText(kind: JobKind, result: JobItemResult, t: TFunction
       if (result.wasAlreadyRemoved) return t('job.alreadyRemoved');
       const outcome = t(`job.succeeded.${kind}`);
       const { apkCount = 1 } = result;
-      return apkCount > 1 ? t('job.withParts', { outcome, count: apkCount }) : outcome;
+      return apkCount > 1 ? t('job.withApkCount', { outcome, count: apkCount }) : outcome;
     }
     case 'SKIPPED':
       if (!isUninstallKind(kind)) return t(`job.skipped.${result.reason}`);

@@ -8,7 +8,7 @@ import { Badge } from '@/components/Badge';
 import { PressableCard } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { IconDisc } from '@/components/IconDisc';
-import { CatalogList } from '@/components/risk/CatalogList';
+import { CatalogList } from '@/components/list/CatalogList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SearchField } from '@/components/SearchField';

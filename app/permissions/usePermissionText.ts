@@ -18,12 +18,10 @@ export function usePermissionText(permissionName: string): PermissionText {
   const deviceText = useDevicePermissionText(bundledText ? null : permissionName);
   if (bundledText) return bundledText;
 
-  // Android returns the name itself for a permission that has no label.
-  const deviceLabel = deviceText?.label === permissionName ? null : deviceText?.label?.trim();
   return {
-    title: deviceLabel || formatPermissionName(permissionName),
+    title: deviceText?.label ?? formatPermissionName(permissionName),
     description:
-      deviceText?.description?.trim() ||
+      deviceText?.description ??
       t(
         isPlatformPermission(permissionName) ? 'permissions.undescribed' : 'permissions.appDefined',
       ),

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
-import { AppLinkRow } from '@/components/risk/AppLinkRow';
+import { AppLinkRow } from '@/components/list/AppLinkRow';
 import { RISK_APPEARANCE } from '@/components/risk/riskAppearance';
 import { SpecialAccessBadge } from '@/components/risk/SpecialAccessBadge';
 import type { CatalogApp } from '@/types/app';

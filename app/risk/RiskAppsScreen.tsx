@@ -5,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { AppTypePills } from '@/components/risk/AppTypePills';
-import { CatalogList } from '@/components/risk/CatalogList';
-import { LinkCard } from '@/components/risk/LinkCard';
+import { LinkCard } from '@/components/LinkCard';
+import { AppTypePills } from '@/components/list/AppTypePills';
+import { CatalogList } from '@/components/list/CatalogList';
 import { RISK_APPEARANCE, type RiskRating } from '@/components/risk/riskAppearance';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { getPackageName } from '@/domain/apps/appFacts';
 import { useAppStore, useSettingsStore, useStores } from '@/providers/StoresProvider';
-import type { ScreenProps } from '@/types/navigation';
 import { RISK_LEVELS } from '@/types/permission';
 import type { AppTypeFilter } from '@/types/settings';
 
@@ -22,14 +21,14 @@ import { RiskTabs } from './RiskTabs';
 import { ScoreMethodButton } from './ScoreMethodButton';
 import { useAppsByRating } from './useAppsByRating';
 
-export function RiskAppsScreen({ route }: ScreenProps<'RiskApps'>) {
+export function RiskAppsScreen() {
   const { t } = useTranslation();
   const { settingsStore } = useStores();
   const sortOrder = useSettingsStore((settings) => settings.sortOrder);
   const typeFilter = useSettingsStore((settings) => settings.lastListFilter);
   const isReady = useAppStore((state) => state.status === 'READY');
   const appsByRating = useAppsByRating(typeFilter);
-  const [selectedRating, setSelectedRating] = useState<RiskRating | undefined>(route.params?.level);
+  const [selectedRating, setSelectedRating] = useState<RiskRating | null>(null);
 
   const highestLevel = RISK_LEVELS.filter((level) => appsByRating[level].length > 0).at(-1);
   const rating = selectedRating ?? highestLevel ?? 'HIGH';

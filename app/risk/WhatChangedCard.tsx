@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 
-import { LinkCard } from '@/components/risk/LinkCard';
+import { LinkCard } from '@/components/LinkCard';
 import { usePermissionChangeStore } from '@/providers/StoresProvider';
 import type { PermissionChange } from '@/types/permission';
 

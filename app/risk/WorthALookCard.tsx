@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ScanEye from 'lucide-react-native/icons/scan-eye';
 import { useTranslation } from 'react-i18next';
 
-import { LinkCard } from '@/components/risk/LinkCard';
+import { LinkCard } from '@/components/LinkCard';
 import { useFormatters } from '@/providers/LanguageProvider';
 
 import { useReviewCandidates } from './useReviewCandidates';

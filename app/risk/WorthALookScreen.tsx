@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/Callout';
 import { EmptyState } from '@/components/EmptyState';
-import { AppLinkRow } from '@/components/risk/AppLinkRow';
-import { CatalogList } from '@/components/risk/CatalogList';
+import { AppLinkRow } from '@/components/list/AppLinkRow';
+import { CatalogList } from '@/components/list/CatalogList';
 import { SpecialAccessKindBadge } from '@/components/risk/SpecialAccessBadge';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';

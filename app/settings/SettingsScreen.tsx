@@ -52,12 +52,12 @@ function AppearanceSection() {
   const theme = useSettingsStore((settings) => settings.theme);
   const language = useSettingsStore((settings) => settings.language);
   const themeChoices: Choice<ThemePreference>[] = [
-    { value: 'SYSTEM', label: t('settings.followPhone') },
+    { value: 'SYSTEM', label: t('settings.followSystem') },
     { value: 'LIGHT', label: t('settings.lightTheme') },
     { value: 'DARK', label: t('settings.darkTheme') },
   ];
   const languageChoices: Choice<Language | null>[] = [
-    { value: null, label: t('settings.followPhone') },
+    { value: null, label: t('settings.followSystem') },
     ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
   ];
   return (

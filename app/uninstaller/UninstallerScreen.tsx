@@ -7,18 +7,16 @@ import { AppListCaption } from '@/app/apps/AppListCaption';
 import { SortButton } from '@/app/apps/SortButton';
 import { EmptyState, NoMatchesState } from '@/components/EmptyState';
 import { FilterPills } from '@/components/FilterPills';
-import { CardList } from '@/components/list/CardList';
-import { CatalogBoundary } from '@/components/list/CatalogBoundary';
+import { CatalogList } from '@/components/list/CatalogList';
 import { BottomBar, Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { SelectAllButton, SelectionHeader } from '@/components/selection/SelectionHeader';
 import { useSelectedItems, useSelection } from '@/components/selection/useSelection';
-import { VisibilityBanner } from '@/components/VisibilityBanner';
 import { getPackageName } from '@/domain/apps/appFacts';
 import { filterByQuery } from '@/domain/apps/search';
 import { sortApps } from '@/domain/apps/sortApps';
 import { filterUnusedApps } from '@/domain/apps/usage';
-import { useAppStore, useSettingsStore, useStores } from '@/providers/StoresProvider';
+import { useSettingsStore, useStores } from '@/providers/StoresProvider';
 import type { SelectionStore } from '@/stores/selectionStore';
 import type { InstalledApp } from '@/types/app';
 import type { ScreenProps } from '@/types/navigation';
@@ -36,7 +34,6 @@ const NAME_SORT: AppSort = { key: 'NAME', order: 'ASC' };
 export function UninstallerScreen({ navigation }: ScreenProps<'Uninstaller'>) {
   const { t } = useTranslation();
   const { settingsStore } = useStores();
-  const refreshApps = useAppStore((state) => state.refreshApps);
   const storedSort = useSettingsStore((settings) => settings.uninstallerSort);
   const { apps, usageMeasuredAtMs, includesAppData } = useRemovableApps();
   const [query, setQuery] = useState('');
@@ -95,38 +92,34 @@ export function UninstallerScreen({ navigation }: ScreenProps<'Uninstaller'>) {
           />
         )}
       </SelectionHeader>
-      <CatalogBoundary>
-        <CardList
-          items={visibleApps}
-          getKey={getPackageName}
-          renderItem={(app) => (
-            <UninstallerRow
-              app={app}
-              sortKey={sort.key}
+      <CatalogList
+        items={visibleApps}
+        getKey={getPackageName}
+        renderItem={(app) => (
+          <UninstallerRow
+            app={app}
+            sortKey={sort.key}
+            selection={selection}
+            onOpenDetails={openDetails}
+          />
+        )}
+        header={
+          <>
+            {isOverview && <LargestAppsCard apps={apps} sizeNote={sizeNote} />}
+            {isOverview && <UsageAccessCard />}
+            <AppListCaption
               selection={selection}
-              onOpenDetails={openDetails}
+              apps={apps}
+              visibleApps={visibleApps}
+              hint={sizeNote}
             />
-          )}
-          header={
-            <>
-              <VisibilityBanner />
-              {isOverview && <LargestAppsCard apps={apps} sizeNote={sizeNote} />}
-              {isOverview && <UsageAccessCard />}
-              <AppListCaption
-                selection={selection}
-                apps={apps}
-                visibleApps={visibleApps}
-                hint={sizeNote}
-              />
-            </>
-          }
-          emptyState={
-            <UninstallerEmptyState appCount={apps.length} matchCount={matchingApps.length} />
-          }
-          scrollResetKey={[query, dayCount, sort.key, sort.order].join()}
-          onRefresh={refreshApps}
-        />
-      </CatalogBoundary>
+          </>
+        }
+        emptyState={
+          <UninstallerEmptyState appCount={apps.length} matchCount={matchingApps.length} />
+        }
+        scrollResetKey={[query, dayCount, sort.key, sort.order].join()}
+      />
       {apps.length > 0 && <UninstallBar selection={selection} apps={apps} />}
     </Screen>
   );

@@ -7,7 +7,6 @@ import { Sheet } from './Sheet';
 export interface Choice<Value> {
   value: Value;
   label: string;
-  description?: string;
 }
 
 interface ChoiceSheetProps<Value> {
@@ -40,7 +39,6 @@ export function ChoiceSheet<Value>({
             role="radio"
             aria-checked={choice.value === value}
             label={choice.label}
-            description={choice.description}
             trailing={<RadioMark isChecked={choice.value === value} />}
             onPress={() => selectChoice(choice)}
           />

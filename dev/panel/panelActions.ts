@@ -2,7 +2,7 @@ import { createApkContent } from '../device/apkContent';
 import type { FakeDevice } from '../device/createFakeDevice';
 import { createGarbageContent } from '../device/fileContent';
 import { DEFAULT_FREE_SPACE_BYTES } from '../device/settings';
-import { parsePermissionNames } from '../scenarios/samplePhone';
+import { parsePermissionNames } from '../scenarios/sampleDevice';
 
 const UPDATED_PACKAGE_NAME = 'com.brightlabs.torch';
 const LOW_SPACE_BYTES = 50_000_000;
@@ -34,7 +34,7 @@ function damageBackup(device: FakeDevice): string {
   return `One byte of ${path} was changed. Its size is the same.`;
 }
 
-function addStrayFiles({ files }: FakeDevice): string {
+function addUnmanagedFiles({ files }: FakeDevice): string {
   const apk = createApkContent({ packageName: 'org.sample.tidetable', label: 'Tide Table' });
   files.putFile('Tide Table (1).APK', apk);
   files.putFile('download.apk', createGarbageContent(2_400_000));
@@ -66,7 +66,7 @@ function createFaultAction(label: string, addFault: (device: FakeDevice) => void
 export const EVENT_ACTIONS: PanelAction[] = [
   { label: 'Update an app', run: updateAppWithSms },
   { label: 'Damage a backup', run: damageBackup },
-  { label: 'Add stray files', run: addStrayFiles },
+  { label: 'Add stray files', run: addUnmanagedFiles },
   createSpaceAction('50 MB free', LOW_SPACE_BYTES),
   createSpaceAction('41.3 GB free', DEFAULT_FREE_SPACE_BYTES),
   {

@@ -1,4 +1,4 @@
-import { parsePermissionNames } from './samplePhone';
+import { parsePermissionNames } from './sampleDevice';
 import { createApkContent } from '../device/apkContent';
 import { createApkmContent, createApksContent, createXapkContent } from '../device/archiveContent';
 import {

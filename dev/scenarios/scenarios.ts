@@ -1,6 +1,6 @@
 import { generateApps } from './generateApps';
 import { createRealApps } from './realApps';
-import { createPreinstalledApps, createSampleApps } from './samplePhone';
+import { createPreinstalledApps, createSampleApps } from './sampleDevice';
 
 export const SCENARIOS = {
   sample: { title: 'Sample phone', createApps: createSampleApps },

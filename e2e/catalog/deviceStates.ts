@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createApkContent } from '@/dev/device/apkContent';
 import type { FakeDevice } from '@/dev/device/createFakeDevice';
 import { createGarbageContent } from '@/dev/device/fileContent';
-import { parsePermissionNames } from '@/dev/scenarios/samplePhone';
+import { parsePermissionNames } from '@/dev/scenarios/sampleDevice';
 import { createAppStores } from '@/stores/createAppStores';
 
 export const BANK = 'com.harborbank.mobile';

@@ -16,7 +16,7 @@ export const JOB_ENTRIES: CatalogEntry[] = [
     async runSteps(app) {
       await app.holdCall(SECOND_COPY);
       await saveThreeApps(app);
-      await app.waitForText('job.withParts_other');
+      await app.waitForText('job.withApkCount_other');
     },
   },
   {
@@ -24,7 +24,7 @@ export const JOB_ENTRIES: CatalogEntry[] = [
     async runSteps(app) {
       await app.holdCall(SECOND_COPY);
       await saveThreeApps(app);
-      await app.waitForText('job.withParts_other');
+      await app.waitForText('job.withApkCount_other');
       await app.pressText('common.cancel');
       await app.waitForText('job.stopping');
     },
@@ -37,7 +37,7 @@ export const JOB_ENTRIES: CatalogEntry[] = [
         SECOND_COPY,
       );
       await saveThreeApps(app);
-      await app.waitForText('job.withParts_other');
+      await app.waitForText('job.withApkCount_other');
       await app.pressText('common.cancel');
       await hold.evaluate(({ release }) => release());
       await app.waitForText('job.ended.CANCELLED');
@@ -82,7 +82,7 @@ export const JOB_ENTRIES: CatalogEntry[] = [
     async runSteps(app) {
       await app.holdCall(SECOND_COPY);
       await saveThreeApps(app);
-      await app.waitForText('job.withParts_other');
+      await app.waitForText('job.withApkCount_other');
       await app.restartApp();
       await app.waitForText('prompt.interrupted.title');
     },

@@ -3,8 +3,8 @@ import type { ComponentProps } from 'react';
 import { useAppStore } from '@/providers/StoresProvider';
 
 import { AppText } from '../AppText';
-import { CardList } from '../list/CardList';
-import { CatalogBoundary } from '../list/CatalogBoundary';
+import { CardList } from './CardList';
+import { CatalogBoundary } from './CatalogBoundary';
 import { VisibilityBanner } from '../VisibilityBanner';
 
 type CatalogListProps<Item> = Omit<ComponentProps<typeof CardList<Item>>, 'onRefresh'> & {

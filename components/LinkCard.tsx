@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING, type Tone } from '@/config/theme';
 import { usePalette } from '@/providers/useAppTheme';
 
-import { AppText } from '../AppText';
-import { PressableCard } from '../Card';
-import { IconDisc, type IconComponent } from '../IconDisc';
-import { useHasRoomForRowIcon } from '../useHasRoomForRowIcon';
+import { AppText } from './AppText';
+import { PressableCard } from './Card';
+import { IconDisc, type IconComponent } from './IconDisc';
+import { useHasRoomForRowIcon } from './useHasRoomForRowIcon';
 
 interface LinkCardProps {
   icon: IconComponent;

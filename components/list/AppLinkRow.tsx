@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { getAppIconSource } from '@/domain/apps/appFacts';
 import type { InstalledApp } from '@/types/app';
 
-import { ListRow } from '../list/ListRow';
-import type { RowContentProps } from '../list/RowContent';
+import { ListRow } from './ListRow';
+import type { RowContentProps } from './RowContent';
 
 interface AppLinkRowProps extends Omit<RowContentProps, 'iconSource' | 'title'> {
   app: InstalledApp;
