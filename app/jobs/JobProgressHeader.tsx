@@ -5,6 +5,7 @@ import { ProgressBar } from 'react-native-paper';
 
 import { AppText } from '@/components/AppText';
 import { SPACING } from '@/config/theme';
+import { getBatchCount } from '@/domain/jobs/batches';
 import { useFormatters } from '@/providers/LanguageProvider';
 import { useJobStore } from '@/providers/StoresProvider';
 import { createStyleHook } from '@/providers/useAppTheme';
@@ -28,6 +29,7 @@ export function JobProgressHeader({ job, title }: { job: BatchJob; title: string
   const totalBytes = sumBy(items, getSize);
   // A plain uninstall moves no bytes, and an imported file can have no known size.
   const hasByteProgress = job.kind !== 'UNINSTALL' && totalBytes > 0;
+  const batchCount = getBatchCount(items.length);
   const announcement = t('job.announcement', { title, label: items[completedCount]?.label });
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
@@ -57,6 +59,11 @@ export function JobProgressHeader({ job, title }: { job: BatchJob; title: string
           )}
         </View>
       </View>
+      {batchCount > 1 && (
+        <AppText variant="caption" color="secondary">
+          {t('job.batch', { position: getBatchCount(completedCount + 1), total: batchCount })}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { MAX_BATCH_ITEM_COUNT } from '@/config/limits';
 import { getErrorCode } from '@/domain/appError';
+import { getBatchCount } from '@/domain/jobs/batches';
 import { CANCELLED_RESULT } from '@/domain/jobs/jobResults';
 import type { BatchJob, JobItem, JobItemResult } from '@/types/job';
 
@@ -15,7 +16,7 @@ export interface JobObserver {
 
 /** False when the user declines to run more than one batch. */
 export async function confirmBatchCount(context: JobContext, itemCount: number): Promise<boolean> {
-  const batchCount = Math.ceil(itemCount / MAX_BATCH_ITEM_COUNT);
+  const batchCount = getBatchCount(itemCount);
   if (batchCount <= 1) return true;
   return (await context.requestPrompt('BATCH_LIMIT', { itemCount, batchCount })) !== null;
 }

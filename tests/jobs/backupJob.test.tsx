@@ -197,6 +197,14 @@ describe('backup of more than 100 apps', () => {
     expect(device.files.listFiles()).toEqual([]);
   });
 
+  it('starts the second batch with the 101st app', async () => {
+    const device = await saveAllApps();
+    holdCopy(device, { packageName: 'app.a100' });
+    await pressButton('Continue');
+    expect(getHeading('Saving 101 of 387')).toBeOnTheScreen();
+    expect(screen.getByText('Batch 2 of 4')).toBeOnTheScreen();
+  });
+
   it('counts every app in a virtualized summary', async () => {
     await saveAllApps();
     await pressButton('Continue');
