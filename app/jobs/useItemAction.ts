@@ -3,17 +3,27 @@ import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '@/components/Button';
 import { getBackupActions } from '@/domain/backup/entries';
 import { useBackupStore, useStores } from '@/providers/StoresProvider';
+import type { BackupEntry } from '@/types/backup';
 import type { SettingsPage } from '@/types/gateway';
 import type { JobItem } from '@/types/job';
 
+/** The backup that a failed `item` concerns. The `id` of an uninstall item is a package name. */
+function useFailedBackup({ id, result }: JobItem): BackupEntry | undefined {
+  const isItemBackup = (entry: BackupEntry) =>
+    entry.stem === id ||
+    (entry.packageName === id && entry.versionCode === entry.installedVersionCode);
+  return useBackupStore((state) =>
+    result?.status === 'FAILED' ? state.entries.find(isItemBackup) : undefined,
+  );
+}
+
 /** The next step that the summary offers for `item`, or null when there is none. */
-export function useItemAction({ id, label, result }: JobItem): ButtonProps | null {
+export function useItemAction(item: JobItem): ButtonProps | null {
+  const { id, label, result } = item;
   const { t } = useTranslation();
   const { jobActions, deviceActions, deviceInfo } = useStores();
   const errorCode = result?.status === 'FAILED' ? result.errorCode : null;
-  const backup = useBackupStore((state) =>
-    errorCode ? state.entries.find((entry) => entry.stem === id) : undefined,
-  );
+  const backup = useFailedBackup(item);
   const backupActions = backup && getBackupActions(backup, deviceInfo.ownPackageName);
   const createSettingsAction = (page: SettingsPage): ButtonProps => ({
     label: t('common.openSettings'),

@@ -10,7 +10,7 @@ import type { BackupRecord } from '@/types/backup';
 import type { JobItemResult } from '@/types/job';
 import type { PromptAnswer } from '@/types/prompt';
 
-import { assertBackupUnchanged } from '../backup/verifyBackup';
+import { assertBackupUnchanged, verifyBackup, type VerifiedBackup } from '../backup/verifyBackup';
 import type { JobContext, JobPlan } from '../jobContext';
 import { ensureMatchingBackup } from './ensureMatchingBackup';
 import { assertUninstallable, requestUninstall } from './uninstallApp';
@@ -40,6 +40,24 @@ async function prepareSafeUninstall(
   };
 }
 
+/** The first of `records` that matches its checksums. Rejects with the last one's fault. */
+async function findIntactBackup(
+  context: JobContext,
+  records: BackupRecord[],
+): Promise<VerifiedBackup> {
+  let lastError: unknown;
+  for (const { stem } of records) {
+    try {
+      const backup = await verifyBackup(context, stem);
+      if (backup.manifest) return backup;
+      lastError = new AppError('BACKUP_DAMAGED', `Backup ${stem} has no valid manifest.`);
+    } catch (error) {
+      lastError = error;
+    }
+  }
+  throw lastError;
+}
+
 /** Null when the app is no longer installed. */
 async function preparePlainUninstall(
   context: JobContext,
@@ -50,17 +68,24 @@ async function preparePlainUninstall(
   if (!app) return null;
   await assertUninstallable(context, app);
   const candidates = backups.filter((record) => isInstallableBackup(record, context.deviceInfo));
-  const backup = candidates.find((record) => isCurrentBackup(record, app)) ?? candidates[0];
-  return { stem: backup?.stem };
+  const currentBackups = candidates.filter((record) => isCurrentBackup(record, app));
+  if (currentBackups.length === 0) return { stem: candidates[0]?.stem };
+  // The confirmation showed the app as backed up, and sync does not detect same-size damage.
+  const backup = await findIntactBackup(context, currentBackups);
+  return {
+    stem: backup.record.stem,
+    assertStillSafe: () => assertBackupUnchanged(context, backup),
+  };
 }
 
 function createUninstallPlan(
   context: JobContext,
   packageNames: string[],
   kind: PromptAnswer<'UNINSTALL_CONFIRMATION'>,
+  records: BackupRecord[],
 ): JobPlan {
   const { appsByPackageName } = context.getCatalog();
-  const backupsByPackageName = groupByPackageName(context.backupIndex.getRecords());
+  const backupsByPackageName = groupByPackageName(records);
   const preparedByPackageName = new Map<string, PreparedUninstall>();
 
   async function completeRemoval(packageName: string): Promise<JobItemResult> {
@@ -131,5 +156,5 @@ export async function planUninstall(
     const saveBytes = getSmallestSaveBytes(apps, backupIndex.getRecords());
     if (!(await checkFreeSpace(context, saveBytes))) return null;
   }
-  return createUninstallPlan(context, packageNames, kind);
+  return createUninstallPlan(context, packageNames, kind, records);
 }

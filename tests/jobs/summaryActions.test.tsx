@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { FakeDevice } from '@/dev/device/createFakeDevice';
 
-import { ALPHA, completeBackup, getHeading } from './jobSteps';
+import { ALPHA, completeBackup, getHeading, startUninstall } from './jobSteps';
 import { actAndSettle, renderApp } from '../support/renderApp';
 import { pressButton, pressHardwareBack, pressTestId } from '../support/userActions';
 
@@ -43,5 +43,18 @@ describe('summary of a failed reinstall', () => {
     await pressButton('Erase and go back');
     expect(screen.getByText('The older version is installed')).toBeOnTheScreen();
     expect(device.getApp('org.alpha')).toMatchObject({ versionCode: 1 });
+  });
+});
+
+describe('summary of an uninstall that found a damaged backup', () => {
+  it('repairs the backup of the kept app on Save again', async () => {
+    const device = await renderApp({ apps: [ALPHA], promptPolicy: 'CONFIRM' });
+    await completeBackup([ALPHA]);
+    device.files.corruptFile('org.alpha_1.apk');
+    await startUninstall([ALPHA]);
+    expect(screen.getByText(/^Kept\. The backup is damaged/)).toBeOnTheScreen();
+    await pressButton('Save again');
+    await pressButton('Overwrite');
+    expect(getHeading('1 saved')).toBeOnTheScreen();
   });
 });

@@ -36,6 +36,28 @@ describe('uninstalling', () => {
     expect(app.prompts[0]?.details).toMatchObject({ apps: [{ hasCurrentBackup: false }] });
   });
 
+  it.each(['apk', 'json'])(
+    'keeps an app that was shown as backed up when its .%s has same-size damage',
+    async (extension) => {
+      const app = await startStoresWithBackups({ apps: [NOTES, CLOCK] });
+      app.device.files.corruptFile(`${NOTES_STEM}.${extension}`);
+      await app.uninstallApps([NOTES.packageName, CLOCK.packageName]);
+
+      expect(app.getOutcomes()).toEqual(['BACKUP_DAMAGED', 'SUCCEEDED']);
+      expect(app.countCalls('requestUninstall')).toBe(1);
+    },
+  );
+
+  it('shows no current backup on the attempt after it found damage, and removes the app', async () => {
+    const app = await startStoresWithBackups({ apps: [NOTES] });
+    app.device.files.corruptFile(`${NOTES_STEM}.apk`);
+    await app.uninstallApps([NOTES.packageName]);
+    await app.uninstallApps([NOTES.packageName]);
+
+    expect(app.prompts[1]?.details).toMatchObject({ apps: [{ hasCurrentBackup: false }] });
+    expect(app.getOutcomes()).toEqual(['SUCCEEDED']);
+  });
+
   it('counts a dismissed prompt as kept and refreshes the list', async () => {
     const app = await startStores({
       apps: [NOTES, CLOCK],
