@@ -42,9 +42,11 @@ function getRemovalExclusionReasons(group: BackupEntry[]): [BackupEntry, Exclusi
   );
   const newestReliableIndex = reliableBackups[0] ? group.indexOf(reliableBackups[0]) : Infinity;
   const newestVerifiedBackup = reliableBackups.find((entry) => entry.verifiedAt !== null);
+  const installedVersionBackups = [...reliableBackups, ...group.filter(isCompleteBackup)].filter(
+    (entry) => entry.versionCode === entry.installedVersionCode,
+  );
   const installedVersionBackup =
-    reliableBackups.find((entry) => entry.isCurrent) ??
-    reliableBackups.find((entry) => entry.versionCode === entry.installedVersionCode);
+    installedVersionBackups.find((entry) => entry.isCurrent) ?? installedVersionBackups[0];
 
   function getReason(backup: BackupEntry, index: number): ExclusionReason | null {
     if (backup.isPinned) return 'PINNED';

@@ -77,6 +77,19 @@ describe('getOlderVersionsChecklist', () => {
   });
 
   it.each<[string, Partial<BackupRecord>]>([
+    ['imported', { isImported: true }],
+    ['too old for this Android', { targetSdkVersion: 22 }],
+  ])('does not preselect the only backup of the installed version when it is %s', (_, changes) => {
+    const entries = createEntries([{ versionCode: 1, ...changes }, { versionCode: 2 }], {
+      apps: [createInstalledApp({ versionCode: 1 })],
+    });
+
+    expect(getOlderVersionsChecklist(entries)).toMatchObject([
+      { exclusionReason: 'INSTALLED_VERSION' },
+    ]);
+  });
+
+  it.each<[string, Partial<BackupRecord>]>([
     ['damaged', DAMAGED],
     ['base-only', { isBaseOnly: true }],
     ['unchecked', { hasManifest: false, verifiedAt: null }],
