@@ -55,6 +55,11 @@ export interface PromptDefinitions extends ArchivePromptDefinitions {
   /** The base APK is gone. CONFIRM deletes the record and what remains of the backup. */
   BACKUP_FILE_MISSING: { details: { label: string }; answer: 'CONFIRM' };
   IMPORTED_APP_RISK: { details: { label: string; risk: RiskAssessment }; answer: 'CONFIRM' };
+  /** Replaces IMPORTED_APP_RISK in a restore of several imported backups. */
+  IMPORTED_BATCH_RISK: {
+    details: { appCount: number; highRiskLabels: string[] };
+    answer: 'CONFIRM';
+  };
   RESTORE_WARNINGS: {
     details: { label: string; warnings: RestoreWarning[] };
     answer: 'CONFIRM';

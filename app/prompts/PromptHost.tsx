@@ -14,6 +14,7 @@ import {
 import { BatchLimitPrompt, JobInterruptedPrompt } from './JobPrompts';
 import {
   ImportedAppRiskPrompt,
+  ImportedBatchRiskPrompt,
   OverwriteWarningPrompt,
   RestoreWarningsPrompt,
   RollbackConfirmationPrompt,
@@ -47,6 +48,8 @@ function PromptDialog({ prompt }: { prompt: Prompt }) {
       return <JobInterruptedPrompt prompt={prompt} />;
     case 'IMPORTED_APP_RISK':
       return <ImportedAppRiskPrompt prompt={prompt} />;
+    case 'IMPORTED_BATCH_RISK':
+      return <ImportedBatchRiskPrompt prompt={prompt} />;
     case 'OVERWRITE_WARNING':
       return <OverwriteWarningPrompt prompt={prompt} />;
     case 'RESTORE_WARNINGS':

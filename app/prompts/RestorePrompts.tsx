@@ -8,7 +8,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/Callout';
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
+import { RISK_APPEARANCE } from '@/components/risk/riskAppearance';
 import { RiskCard } from '@/components/risk/RiskCard';
+import { useFormatters } from '@/providers/LanguageProvider';
 
 import { getConfirmHandlers, type PromptProps } from './promptProps';
 
@@ -25,6 +27,32 @@ export function ImportedAppRiskPrompt({ prompt }: PromptProps<'IMPORTED_APP_RISK
       {...getConfirmHandlers(prompt)}
     >
       <RiskCard risk={risk} />
+    </ConfirmDialog>
+  );
+}
+
+export function ImportedBatchRiskPrompt({ prompt }: PromptProps<'IMPORTED_BATCH_RISK'>) {
+  const { t } = useTranslation();
+  const { formatList } = useFormatters();
+  const { appCount, highRiskLabels } = prompt.details;
+  return (
+    <ConfirmDialog
+      icon={ShieldAlert}
+      tone="warning"
+      title={t('prompt.importedRisk.batchTitle', { appCount })}
+      message={t('prompt.importedRisk.batchMessage')}
+      confirmLabel={t('common.continue')}
+      {...getConfirmHandlers(prompt)}
+    >
+      {highRiskLabels.length > 0 ? (
+        <Callout
+          {...RISK_APPEARANCE.HIGH}
+          title={t('risk.level.HIGH')}
+          message={formatList(highRiskLabels)}
+        />
+      ) : (
+        <Callout icon={CircleCheck} tone="info" message={t('risk.summary.noHigh')} />
+      )}
     </ConfirmDialog>
   );
 }

@@ -68,4 +68,15 @@ export const ARCHIVE_ENTRIES: CatalogEntry[] = [
       await app.waitForText('prompt.importedRisk.title');
     },
   },
+  {
+    name: 'import-batch-risk-dialog',
+    async runSteps(app) {
+      await importDocuments(app, ['Voice Notes.apkm', 'Photo Lab.apks']);
+      await app.pressText('common.done');
+      await app.longPressTestId(/^backup-row-/);
+      await app.pressLabel('selection.selectAll');
+      await app.pressText('backups.actions.reinstall');
+      await app.waitForText('prompt.importedRisk.batchMessage');
+    },
+  },
 ];

@@ -2,7 +2,6 @@ import { AppError } from '@/domain/appError';
 import { getFileName } from '@/domain/backup/paths';
 import { createFailedRecord, createVerifiedRecord } from '@/domain/backup/records';
 import { getRestoreWarnings, type RestoreFacts } from '@/domain/backup/restoreWarnings';
-import { assessRisk } from '@/domain/risk/assessRisk';
 import type { ApkInfo } from '@/types/gateway';
 import type { RestoreWarning } from '@/types/prompt';
 
@@ -66,15 +65,4 @@ export function assertInstallable(
 ): void {
   const [warning] = getBackupWarnings(context, backup, { installedApp: null, freeSpaceBytes });
   if (warning) throw new AppError(warning, `Backup ${backup.record.stem} is not installable.`);
-}
-
-/** False when the user declines an imported backup after seeing its risk. */
-export async function confirmImportedRisk(
-  context: JobContext,
-  { record, apkInfo }: InspectedBackup,
-): Promise<boolean> {
-  // The permissions of an APK that Android cannot parse are unknown, and it cannot be installed.
-  if (!record.isImported || apkInfo.minSdkVersion > context.deviceInfo.sdkVersion) return true;
-  const risk = assessRisk(apkInfo.packageName, apkInfo.requestedPermissions);
-  return (await context.requestPrompt('IMPORTED_APP_RISK', { label: record.label, risk })) !== null;
 }

@@ -6,11 +6,11 @@ import { deleteBackup } from '../backup/deleteBackup';
 import { verifyBackup } from '../backup/verifyBackup';
 import type { JobContext, JobPlan } from '../jobContext';
 import {
+  confirmImportedBatchRisk,
   confirmImportedRisk,
-  getBackupWarnings,
-  inspectBackup,
-  type InspectedBackup,
-} from './inspectBackup';
+  type ConfirmedRiskLevels,
+} from './confirmImportedRisk';
+import { getBackupWarnings, inspectBackup, type InspectedBackup } from './inspectBackup';
 import {
   createInstallAccessRequester,
   installBackup,
@@ -21,8 +21,6 @@ import { prepareBackupItems } from '../jobs/preconditions';
 async function confirmRestore(context: JobContext, backup: InspectedBackup): Promise<boolean> {
   const { packageGateway } = context;
   const { packageName } = backup.apkInfo;
-  if (!(await confirmImportedRisk(context, backup))) return false;
-
   const app = await packageGateway.getApp(packageName);
   const warnings = getBackupWarnings(context, backup, {
     installedApp: app && (await packageGateway.getAppApkFiles(packageName)),
@@ -50,10 +48,12 @@ async function offerDeletionIfMissing(context: JobContext, { id, label }: JobIte
 async function restoreBackup(
   context: JobContext,
   item: JobItem,
+  confirmedLevels: ConfirmedRiskLevels,
   requestInstallAccess: RequestInstallAccess,
 ): Promise<JobItemResult> {
   try {
     const backup = await inspectBackup(context, await verifyBackup(context, item.id));
+    if (!(await confirmImportedRisk(context, backup, confirmedLevels))) return DECLINED_RESULT;
     if (!(await confirmRestore(context, backup))) return DECLINED_RESULT;
     await installBackup(context, backup, requestInstallAccess);
     return { status: 'SUCCEEDED', apkCount: backup.splitPaths.length + 1 };
@@ -68,11 +68,13 @@ async function restoreBackup(
 export async function planRestore(context: JobContext, stems: string[]): Promise<JobPlan | null> {
   const items = await prepareBackupItems(context, stems);
   if (!items) return null;
+  const confirmedLevels = await confirmImportedBatchRisk(context, stems);
+  if (!confirmedLevels) return null;
   const requestInstallAccess = createInstallAccessRequester(context);
   return {
     kind: 'RESTORE',
     items,
-    runItem: (item) => restoreBackup(context, item, requestInstallAccess),
+    runItem: (item) => restoreBackup(context, item, confirmedLevels, requestInstallAccess),
     planRetry: planRestore,
   };
 }

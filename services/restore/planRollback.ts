@@ -6,7 +6,8 @@ import type { JobItemResult } from '@/types/job';
 
 import { assertBackupUnchanged, verifyBackup } from '../backup/verifyBackup';
 import type { JobContext, JobPlan } from '../jobContext';
-import { assertInstallable, confirmImportedRisk, inspectBackup } from './inspectBackup';
+import { confirmImportedRisk } from './confirmImportedRisk';
+import { assertInstallable, inspectBackup } from './inspectBackup';
 import { createInstallAccessRequester, installBackup } from './installBackup';
 import { planRestore } from './planRestore';
 import { assertAppUnchanged, loadAppSnapshot } from '../jobs/installedApp';

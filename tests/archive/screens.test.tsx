@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { createApkContent } from '@/dev/device/apkContent';
 import { createXapkContent } from '@/dev/device/archiveContent';
 import type { FakeDevice } from '@/dev/device/createFakeDevice';
 import type { FakeAppSpec } from '@/dev/device/fakeApp';
 import { MAPS, MAPS_STEM, NOTES, NOTES_STEM } from '@/tests/support/backupChecks';
 import { actAndSettle, renderApp } from '@/tests/support/renderApp';
+import { qualifyPermissions } from '@/tests/support/riskBuilders';
 import { longPressTestId, pressButton, pressTestId } from '@/tests/support/userActions';
 
 import { createTextEntry, getSharedFile } from './archiveFlows';
@@ -87,4 +89,26 @@ it('imports from the empty state, warns about game data and names a refusal', as
 
   await pressButton('Done');
   expect(screen.getByTestId(`backup-row-${MAPS_STEM}`)).toHaveTextContent(/Imported/);
+});
+
+it('names the count and the high-risk apps before it restores several imports', async () => {
+  const requestedPermissions = qualifyPermissions('READ_SMS', 'SEND_SMS', 'READ_CONTACTS');
+  const device = await renderApp({ promptPolicy: 'CONFIRM' });
+  device.selectDocuments([
+    { name: 'first.apk', content: createApkContent(NOTES) },
+    {
+      name: 'second.apk',
+      content: createApkContent({ packageName: 'org.torch', label: 'Torch', requestedPermissions }),
+    },
+  ]);
+  await pressTestId('home-tile-backups');
+  await pressButton('Import');
+  await pressButton('Done');
+  await longPressTestId(`backup-row-${NOTES_STEM}`);
+  await pressButton('Select All');
+  await pressButton('Reinstall');
+
+  expect(screen.getByText('Install 2 imported apps?')).toBeOnTheScreen();
+  expect(screen.getByText('Torch')).toBeOnTheScreen();
+  expect(screen.queryByText(/Notes/)).toBeNull();
 });
