@@ -62,35 +62,51 @@ function UninstallEffects({
   includesAppData,
 }: PromptDetails<'UNINSTALL_CONFIRMATION'>) {
   const { t } = useTranslation();
+  const { formatSize } = useFormatters();
   const styles = useStyles();
-  const isAllSaved = apps.every((app) => app.hasCurrentBackup);
-  const noteKey = includesAppData ? 'dataSizeNote' : 'sizeNote';
+  const reinstallableCount = apps.filter((app) => app.restoreWarning === null).length;
+  const notes = [
+    ...(includesAppData ? [t('prompt.uninstall.dataSizeNote')] : []),
+    ...(apps.every((app) => app.hasCurrentBackup) ? [] : [t('prompt.uninstall.backupSizeNote')]),
+  ];
+
+  /** `count` is the number of apps that the choice removes. */
+  function getFreedText(sizeBytes: number, count: number): string {
+    const size = formatSize(sizeBytes);
+    if (includesAppData || count === 0) return t('prompt.uninstall.frees', { size });
+    if (sizeBytes === 0) return t('prompt.uninstall.freesOnlyData', { count });
+    return t('prompt.uninstall.freesPlusData', { size, count });
+  }
+
   return (
     <View style={styles.effects}>
       <Callout icon={TriangleAlert} tone="warning" message={t('prompt.uninstall.dataWarning')} />
       <View style={styles.freedSpace}>
         <FreedSpaceRow
           label={t('prompt.uninstall.saveThenUninstall')}
-          sizeBytes={freedBytesAfterSaving}
+          freedText={getFreedText(freedBytesAfterSaving, reinstallableCount)}
         />
-        <FreedSpaceRow label={t('common.uninstall')} sizeBytes={freedBytes} />
-        <AppText variant="caption" color="secondary">
-          {t(isAllSaved ? `prompt.uninstall.${noteKey}` : `prompt.uninstall.${noteKey}WithBackup`)}
-        </AppText>
+        <FreedSpaceRow
+          label={t('common.uninstall')}
+          freedText={getFreedText(freedBytes, apps.length)}
+        />
+        {notes.length > 0 && (
+          <AppText variant="caption" color="secondary">
+            {notes.join(' ')}
+          </AppText>
+        )}
       </View>
     </View>
   );
 }
 
-function FreedSpaceRow({ label, sizeBytes }: { label: string; sizeBytes: number }) {
-  const { t } = useTranslation();
-  const { formatSize } = useFormatters();
+function FreedSpaceRow({ label, freedText }: { label: string; freedText: string }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.freedSpaceRow}>
       <AppText>{label}</AppText>
-      <AppText variant="label">
-        {t('prompt.uninstall.frees', { size: formatSize(sizeBytes) })}
+      <AppText variant="label" style={styles.freedText}>
+        {freedText}
       </AppText>
     </View>
   );
@@ -138,5 +154,6 @@ const useStyles = createStyleHook((palette) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  freedText: { flexShrink: 1 },
   row: { paddingVertical: SPACING.sm },
 }));
