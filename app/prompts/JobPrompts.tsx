@@ -39,7 +39,7 @@ export function JobInterruptedPrompt({ prompt }: PromptProps<'JOB_INTERRUPTED'>)
     >
       {itemCount > 1 && (
         <AppText variant="label" isCentered>
-          {t('prompt.interrupted.progress', { completedCount, itemCount })}
+          {t('prompt.interrupted.remaining', { count: itemCount - completedCount, itemCount })}
         </AppText>
       )}
     </AlertDialog>

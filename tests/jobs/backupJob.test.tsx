@@ -98,7 +98,7 @@ describe('backup job', () => {
     await startBackup(APPS);
     await relaunchApp(device);
     expect(screen.getByText(/Sparekeep was closed while saving Beta/)).toBeOnTheScreen();
-    expect(screen.getByText('It had finished 1 of 3.')).toBeOnTheScreen();
+    expect(screen.getByText(/^2 of 3 were not done\. Run the same task again/)).toBeOnTheScreen();
 
     await pressButton('OK');
     await pressTestId('home-tile-backups');
