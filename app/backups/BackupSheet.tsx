@@ -7,6 +7,7 @@ import { RowContent } from '@/components/list/RowContent';
 import { ActionRows } from '@/components/overlay/ActionRows';
 import { Sheet } from '@/components/overlay/Sheet';
 import { SPACING } from '@/config/theme';
+import { isDamagedWithoutApp } from '@/domain/backup/entries';
 import { useFormatters } from '@/providers/LanguageProvider';
 import type { BackupEntry } from '@/types/backup';
 
@@ -38,9 +39,12 @@ function StateExplanation({ backup }: { backup: BackupEntry }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { state, verifiedAt } = backup;
+  const faultText = isDamagedWithoutApp(backup)
+    ? t('backups.damagedWithoutApp')
+    : t(`errors.${backup.incompatibility ?? backup.error ?? 'UNKNOWN'}`);
   const message =
     state === 'DAMAGED' || state === 'UNREADABLE' || state === 'INCOMPATIBLE'
-      ? t(`errors.${backup.incompatibility ?? backup.error ?? 'UNKNOWN'}`)
+      ? faultText
       : t(`backups.explanation.${state}`);
   return (
     <View style={styles.explanation}>

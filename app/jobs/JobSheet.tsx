@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsAboutPermissionsOpen } from '@/app/navigation/useIsAboutPermissionsOpen';
 import type { ButtonProps } from '@/components/Button';
 import { Sheet } from '@/components/overlay/Sheet';
+import { canRetryJob } from '@/domain/jobs/canRetryJob';
 import { summarizeJob } from '@/domain/jobs/summarizeJob';
 import { useJobStore, useStores } from '@/providers/StoresProvider';
 import type { BatchJob } from '@/types/job';
@@ -46,7 +47,7 @@ function JobSheetContent({ job }: { job: BatchJob }) {
     );
   }
 
-  const { failedCount, reinstallStems } = summarizeJob(job);
+  const { reinstallStems } = summarizeJob(job);
   const reinstallButton: ButtonProps = {
     label: t('job.actions.reinstallAll'),
     variant: 'secondary',
@@ -66,7 +67,7 @@ function JobSheetContent({ job }: { job: BatchJob }) {
       header={<JobSummaryHeader job={job} title={title} />}
       isScrollable={false}
       buttons={[
-        ...(failedCount > 0 ? [retryButton] : []),
+        ...(canRetryJob(job) ? [retryButton] : []),
         ...(reinstallStems.length > 1 ? [reinstallButton] : []),
       ]}
       dismissLabel={t('common.done')}

@@ -6,11 +6,12 @@ import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { SheetList } from '@/components/overlay/SheetList';
 import { SPACING } from '@/config/theme';
+import { isDamagedWithoutApp } from '@/domain/backup/entries';
 import type { BatchJob, JobItem, JobKind } from '@/types/job';
 
 import { JobItemRow } from './JobItemRow';
 import { sortProblemsFirst } from './resultAppearance';
-import { useItemAction } from './useItemAction';
+import { useFailedBackup, useItemAction } from './useItemAction';
 
 const APP_ICON_SIZE = 44;
 const MIN_INLINE_ITEM_WIDTH = 200;
@@ -28,9 +29,13 @@ export function JobSummaryItems({ job }: { job: BatchJob }) {
 function SummaryRow({ kind, item }: { kind: JobKind; item: JobItem }) {
   const { t } = useTranslation();
   const action = useItemAction(item);
+  const backup = useFailedBackup(item);
   const { fontScale } = useWindowDimensions();
   const { result } = item;
 
+  if (!action && backup && isDamagedWithoutApp(backup)) {
+    return <JobItemRow kind={kind} item={item} statusText={t('backups.damagedWithoutApp')} />;
+  }
   if (!action) return <JobItemRow kind={kind} item={item} />;
   if (result?.status === 'SUCCEEDED') {
     return (

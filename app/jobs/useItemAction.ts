@@ -8,7 +8,7 @@ import type { SettingsPage } from '@/types/gateway';
 import type { JobItem } from '@/types/job';
 
 /** The backup that a failed `item` concerns. The `id` of an uninstall item is a package name. */
-function useFailedBackup({ id, result }: JobItem): BackupEntry | undefined {
+export function useFailedBackup({ id, result }: JobItem): BackupEntry | undefined {
   const isItemBackup = (entry: BackupEntry) =>
     entry.stem === id ||
     (entry.packageName === id && entry.versionCode === entry.installedVersionCode);

@@ -80,6 +80,11 @@ export function getBackupIconSource(record: BackupRecord): IconSource {
   };
 }
 
+/** Saving again cannot repair this backup, because its app is not installed. */
+export function isDamagedWithoutApp(entry: BackupEntry): boolean {
+  return entry.error === 'BACKUP_DAMAGED' && entry.installedVersionCode === null;
+}
+
 /** Deleting and pinning are always allowed. */
 export function getBackupActions(entry: BackupEntry, ownPackageName: string): BackupActions {
   const isUsable = entry.status === 'SAVED';

@@ -86,6 +86,7 @@ it('imports from the empty state, warns about game data and names a refusal', as
   await pressButton('Import app');
   expect(screen.getByText('1 imported, 1 failed')).toBeOnTheScreen();
   expect(screen.getByText(/^This is not an app file or a ZIP archive/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry failed' })).toBeNull();
 
   await pressButton('Done');
   expect(screen.getByTestId(`backup-row-${MAPS_STEM}`)).toHaveTextContent(/Imported/);

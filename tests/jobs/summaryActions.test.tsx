@@ -35,6 +35,22 @@ describe('summary of a failed reinstall', () => {
     expect(screen.queryByRole('button', { name: 'Save again' })).toBeNull();
   });
 
+  it('offers no retry for a damaged backup', async () => {
+    await reinstallAfterChange((device) => device.files.corruptFile('org.alpha_1.apk'));
+    expect(screen.queryByRole('button', { name: 'Retry failed' })).toBeNull();
+  });
+
+  it('names other sources in the summary and the sheet when the app of a damaged backup is gone', async () => {
+    await reinstallAfterChange((device) => {
+      device.files.corruptFile('org.alpha_1.apk');
+      device.removeApp('org.alpha');
+    });
+    expect(screen.getByText(/Import another copy/)).toBeOnTheScreen();
+    await pressButton('Done');
+    await pressTestId('backup-row-org.alpha_1');
+    expect(screen.getByText(/Import another copy/)).toBeOnTheScreen();
+  });
+
   it('offers a rollback after Android refused a downgrade', async () => {
     const device = await reinstallAfterChange(({ updateApp }) => updateApp('org.alpha'));
     await pressButton('Try anyway');
