@@ -92,6 +92,7 @@ export function createPermissionChangeStore(
       userApps: catalog.userApps.filter((app) => app.packageName !== ownPackageName),
       isVisibilityLimited,
       scannedAt: new Date().toISOString(),
+      ownPackageName,
     });
     // Every setState call writes to storage, and most scans find nothing new.
     if (JSON.stringify(snapshot) === JSON.stringify(previous.snapshot)) return;

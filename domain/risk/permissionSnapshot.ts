@@ -32,6 +32,7 @@ interface AppScan {
   userApps: CatalogApp[];
   isVisibilityLimited: boolean;
   scannedAt: string;
+  ownPackageName: string;
 }
 
 function createAppSnapshot(app: CatalogApp, previous: AppSnapshot | undefined): AppSnapshot {
@@ -84,8 +85,20 @@ function findUpdateChanges(app: CatalogApp, previous: AppSnapshot): PermissionCh
   ];
 }
 
-function findInstallChanges(app: CatalogApp): PermissionChangeDetail[] {
+/** `stored` is the snapshot of an earlier installation of the same package. */
+function findInstallChanges(
+  app: CatalogApp,
+  stored: AppSnapshot | undefined,
+  ownPackageName: string,
+): PermissionChangeDetail[] {
   const gainedAccess = findGainedAccess(app, []);
+  // An app that the user restored from a backup is not new to them.
+  if (app.installerPackageName === ownPackageName) {
+    const addedPermissions = stored?.permissions
+      ? findAddedPermissions(app, stored.permissions)
+      : [];
+    return [...addedPermissions, ...gainedAccess];
+  }
   if (app.risk?.level !== 'HIGH') return gainedAccess;
   return [{ kind: 'HIGH_RISK_APP_INSTALLED' }, ...gainedAccess];
 }
@@ -93,7 +106,7 @@ function findInstallChanges(app: CatalogApp): PermissionChangeDetail[] {
 /** Compares `scan` with `snapshot`, and returns the differences and the next snapshot. */
 export function compareWithSnapshot(
   snapshot: PermissionSnapshot,
-  { userApps, isVisibilityLimited, scannedAt }: AppScan,
+  { userApps, isVisibilityLimited, scannedAt, ownPackageName }: AppScan,
 ): { snapshot: PermissionSnapshot; changes: PermissionChange[] } {
   const unmatchedApps = new Map(snapshot.apps.map((app) => [app.packageName, app]));
   const presentApps: AppSnapshot[] = [];
@@ -108,7 +121,9 @@ export function compareWithSnapshot(
     presentApps.push(createAppSnapshot(app, previous));
 
     if (!previous && !snapshot.isComplete) continue;
-    const details = previous ? findUpdateChanges(app, previous) : findInstallChanges(app);
+    const details = previous
+      ? findUpdateChanges(app, previous)
+      : findInstallChanges(app, stored, ownPackageName);
     for (const detail of details) {
       changes.push({ packageName, label, detectedAt: scannedAt, detail });
     }

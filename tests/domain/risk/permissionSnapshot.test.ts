@@ -1,3 +1,4 @@
+import { OWN_PACKAGE_NAME } from '@/dev/device/fakeApp';
 import {
   compareWithSnapshot,
   MAX_ABSENT_APP_COUNT,
@@ -17,6 +18,7 @@ function runScans(...scans: Scan[]) {
       userApps: Array.isArray(scan) ? scan : scan.limitedApps,
       isVisibilityLimited: !Array.isArray(scan),
       scannedAt: '2027-01-10T12:00:00.000Z',
+      ownPackageName: OWN_PACKAGE_NAME,
     });
     snapshot = result.snapshot;
     details.push(...result.changes.map(({ detail }) => detail));
@@ -33,6 +35,11 @@ function createOverlayApp(state: GrantState) {
 }
 
 const highRiskApp = createAppRequesting('READ_SMS', 'SEND_SMS', 'READ_CONTACTS');
+const restoredFacts = {
+  installerPackageName: OWN_PACKAGE_NAME,
+  installedAt: '2027-01-09T12:00:00.000Z',
+};
+const restoredApp = { ...highRiskApp, ...restoredFacts };
 const unreadableApp = createAssessedApp({ hasUnreadablePermissions: true });
 const overlayGained = { kind: 'SPECIAL_ACCESS_GAINED', gainedKinds: ['OVERLAY'] };
 
@@ -72,8 +79,15 @@ describe('compareWithSnapshot', () => {
     ]);
   });
 
+  it('reports the permissions that a restored app adds to its earlier installation', () => {
+    const { details } = runScans([createAppRequesting('READ_SMS', 'SEND_SMS')], [], [restoredApp]);
+
+    expect(details).toMatchObject([{ kind: 'PERMISSIONS_ADDED', addedAreas: ['CONTACTS'] }]);
+  });
+
   it.each<[string, Scan[]]>([
     ['an installed app', [[createOverlayApp('DENIED')], [createOverlayApp('GRANTED')]]],
+    ['a restored app', [[], [{ ...createOverlayApp('GRANTED'), ...restoredFacts }]]],
     ['a new app', [[], [createOverlayApp('GRANTED')]]],
     [
       'an app whose state was unknown in between',
@@ -85,6 +99,8 @@ describe('compareWithSnapshot', () => {
 
   it.each<[string, Scan[]]>([
     ['the first scan', [[highRiskApp]]],
+    ['a high-risk app restored on a new device', [[], [restoredApp]]],
+    ['a high-risk app restored after its removal', [[highRiskApp], [], [restoredApp]]],
     ['a new app below high risk', [[], [createAppRequesting('READ_SMS')]]],
     ['a removed permission', [[highRiskApp], [createAppRequesting('READ_SMS')]]],
     ['a permission without points', [[createAppRequesting()], [createAppRequesting('VIBRATE')]]],
