@@ -4,6 +4,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Layers from 'lucide-react-native/icons/layers';
+import Share2 from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,13 @@ function useMenuActions(): SheetAction[] {
       description: t('backups.actions.backUpAllHint'),
       isAvailable: true,
       onPress: () => jobActions.backUpAllUserApps(),
+    },
+    {
+      icon: Share2,
+      label: t('backups.actions.shareAll'),
+      description: t('backups.actions.shareAllHint'),
+      isAvailable: hasBackups,
+      onPress: () => archiveActions.shareBackups(backups.map(getStem)),
     },
     {
       icon: ArchiveRestore,

@@ -9,7 +9,7 @@ import { actAndSettle, renderApp } from '@/tests/support/renderApp';
 import { qualifyPermissions } from '@/tests/support/riskBuilders';
 import { longPressTestId, pressButton, pressTestId } from '@/tests/support/userActions';
 
-import { createTextEntry, getSharedFile } from './archiveFlows';
+import { createTextEntry, getSharedFile, readJsonEntry } from './archiveFlows';
 
 async function openBackupsAfterSaving(apps: FakeAppSpec[]): Promise<FakeDevice> {
   const device = await renderApp({ apps });
@@ -47,6 +47,15 @@ it('shares every APK of a split backup and leaves no summary open', async () => 
 
   expect(getSharedFile(device).name).toBe(`${MAPS_STEM}.apks`);
   expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+});
+
+it('shares all backups as one ZIP from the menu', async () => {
+  const device = await openBackupsAfterSaving([MAPS, NOTES]);
+  await pressButton('More options');
+  await pressButton(/^Share all backups/);
+
+  const { stems } = readJsonEntry(getSharedFile(device), 'sparekeep-archive.json');
+  expect(stems).toEqual([MAPS_STEM, NOTES_STEM]);
 });
 
 it('warns that the base APK of a split backup may not reinstall', async () => {

@@ -30,6 +30,8 @@ describe('How to Use', () => {
     ['where backups are stored', /Sparekeep folder of your internal storage/],
     ['that a backup excludes app data', /holds the app, not its data/],
     ['which apps are not listed', /work profile/],
+    ['which menu entry saves every app', /Back up all user apps/],
+    ['which menu entry shares every backup', /Share all backups/],
     ['that a factory reset erases backups', /factory reset erases/],
   ])('says %s', (_fact, text) => {
     expect(screen.getByText(text)).toBeOnTheScreen();
