@@ -28,7 +28,7 @@ import { UsageAccessCard } from './UsageAccessCard';
 import { useRemovableApps } from './useRemovableApps';
 
 const NO_FILTER = 0;
-const UNUSED_DAY_COUNTS = [30, 90];
+const UNUSED_DAY_COUNTS = [30, 90] as const;
 const NAME_SORT: AppSort = { key: 'NAME', order: 'ASC' };
 
 export function UninstallerScreen({ navigation }: ScreenProps<'Uninstaller'>) {
@@ -106,7 +106,9 @@ export function UninstallerScreen({ navigation }: ScreenProps<'Uninstaller'>) {
         header={
           <>
             {isOverview && <LargestAppsCard apps={apps} sizeNote={sizeNote} />}
-            {isOverview && <UsageAccessCard />}
+            {isOverview && (
+              <UsageAccessCard onAccessRequest={() => setChosenDayCount(UNUSED_DAY_COUNTS[0])} />
+            )}
             <AppListCaption
               selection={selection}
               apps={apps}

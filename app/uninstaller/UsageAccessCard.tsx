@@ -8,8 +8,13 @@ import { LinkCard } from '@/components/LinkCard';
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { useAccessStore, useStores } from '@/providers/StoresProvider';
 
+interface UsageAccessCardProps {
+  /** Called when the user leaves for a page that can grant the access. */
+  onAccessRequest(): void;
+}
+
 /** Offers the optional usage access, and explains it before Android's page opens. */
-export function UsageAccessCard() {
+export function UsageAccessCard({ onAccessRequest }: UsageAccessCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { deviceActions } = useStores();
@@ -19,11 +24,13 @@ export function UsageAccessCard() {
 
   function requestAccess() {
     setIsDialogOpen(false);
+    onAccessRequest();
     void deviceActions.openSettingsPage({ kind: 'USAGE_ACCESS' });
   }
 
   function openAboutPermissions() {
     setIsDialogOpen(false);
+    onAccessRequest();
     navigation.navigate('AboutPermissions');
   }
 

@@ -132,10 +132,10 @@ describe('Uninstaller without usage access', () => {
     expect(screen.getByText('Nothing is collected or shared')).toBeOnTheScreen();
   });
 
-  it('shows the filters once the access is granted', async () => {
+  it('lists the apps not used in 30 days once the access is granted', async () => {
     await openUninstaller({ hasUsageAccess: false, promptPolicy: 'CONFIRM' });
     await pressText("Find apps you don't use");
     await pressButton('Grant');
-    expect(screen.getByText('Not used in 30 days')).toBeOnTheScreen();
+    expect(getListedPackageNames()).toEqual(['org.forgotten', 'org.unopened']);
   });
 });
