@@ -15,6 +15,8 @@ import { sumBy } from '@/utils/sumBy';
 const BAR_HEIGHT = 10;
 
 interface ByteRange {
+  /** The running item. */
+  itemId: string | undefined;
   /** The size of the items before the running one. */
   offsetBytes: number;
   totalBytes: number;
@@ -27,6 +29,7 @@ export function JobProgressHeader({ job, title }: { job: BatchJob; title: string
   const getSize = (item: JobItem) => item.sizeBytes;
   const offsetBytes = sumBy(items.slice(0, completedCount), getSize);
   const totalBytes = sumBy(items, getSize);
+  const range = { itemId: items[completedCount]?.id, offsetBytes, totalBytes };
   // A plain uninstall moves no bytes, and an imported file can have no known size.
   const hasByteProgress = job.kind !== 'UNINSTALL' && totalBytes > 0;
   const batchCount = getBatchCount(items.length);
@@ -41,7 +44,7 @@ export function JobProgressHeader({ job, title }: { job: BatchJob; title: string
         <AppText variant="title" role="heading" style={styles.title}>
           {title}
         </AppText>
-        {hasByteProgress && <ByteCount offsetBytes={offsetBytes} totalBytes={totalBytes} />}
+        {hasByteProgress && <ByteCount {...range} />}
       </View>
       <View
         accessible
@@ -53,7 +56,7 @@ export function JobProgressHeader({ job, title }: { job: BatchJob; title: string
       >
         <View aria-hidden style={styles.barFrame}>
           {hasByteProgress ? (
-            <ByteProgressBar offsetBytes={offsetBytes} totalBytes={totalBytes} />
+            <ByteProgressBar {...range} />
           ) : (
             <ProgressBar progress={completedCount / items.length} style={styles.bar} />
           )}
@@ -68,29 +71,37 @@ export function JobProgressHeader({ job, title }: { job: BatchJob; title: string
   );
 }
 
-/** Never decreases, although each step of an item counts its bytes from 0. */
-function useCompletedBytes(offsetBytes: number): number {
-  const reportedBytes = offsetBytes + useJobStore((state) => state.progress?.completedBytes ?? 0);
-  const [maxBytes, setMaxBytes] = useState(reportedBytes);
-  if (reportedBytes > maxBytes) setMaxBytes(reportedBytes);
-  return maxBytes;
+/**
+ * Never decreases within an item, although each step counts its bytes from 0. The maximum does not
+ * outlast the item, because the backups of an archive replace it and count from its offset again.
+ */
+function useCompletedBytes({ itemId, offsetBytes }: ByteRange): number {
+  const reportedBytes = useJobStore((state) => state.progress?.completedBytes ?? 0);
+  const [maximum, setMaximum] = useState({ itemId, bytes: reportedBytes });
+  if (itemId !== maximum.itemId || reportedBytes > maximum.bytes) {
+    setMaximum({ itemId, bytes: reportedBytes });
+  }
+  return offsetBytes + maximum.bytes;
 }
 
-function ByteCount({ offsetBytes, totalBytes }: ByteRange) {
+function ByteCount(range: ByteRange) {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
   const styles = useStyles();
-  const completedBytes = useCompletedBytes(offsetBytes);
+  const completedBytes = useCompletedBytes(range);
   return (
     <AppText aria-hidden variant="caption" color="secondary" style={styles.byteCount}>
-      {t('job.bytes', { completed: formatSize(completedBytes), total: formatSize(totalBytes) })}
+      {t('job.bytes', {
+        completed: formatSize(completedBytes),
+        total: formatSize(range.totalBytes),
+      })}
     </AppText>
   );
 }
 
-function ByteProgressBar({ offsetBytes, totalBytes }: ByteRange) {
+function ByteProgressBar(range: ByteRange) {
   const styles = useStyles();
-  return <ProgressBar progress={useCompletedBytes(offsetBytes) / totalBytes} style={styles.bar} />;
+  return <ProgressBar progress={useCompletedBytes(range) / range.totalBytes} style={styles.bar} />;
 }
 
 const useStyles = createStyleHook((palette) => ({

@@ -4,7 +4,7 @@ import { createApkContent } from '@/dev/device/apkContent';
 import { createXapkContent } from '@/dev/device/archiveContent';
 import type { FakeDevice } from '@/dev/device/createFakeDevice';
 import type { FakeAppSpec } from '@/dev/device/fakeApp';
-import { MAPS, MAPS_STEM, NOTES, NOTES_STEM } from '@/tests/support/backupChecks';
+import { CLOCK, MAPS, MAPS_STEM, NOTES, NOTES_STEM } from '@/tests/support/backupChecks';
 import { actAndSettle, renderApp } from '@/tests/support/renderApp';
 import { qualifyPermissions } from '@/tests/support/riskBuilders';
 import { longPressTestId, pressButton, pressTestId } from '@/tests/support/userActions';
@@ -121,4 +121,22 @@ it('names the count and the high-risk apps before it restores several imports', 
   expect(screen.getByText('Install 2 imported apps?')).toBeOnTheScreen();
   expect(screen.getByText('Torch')).toBeOnTheScreen();
   expect(screen.queryByText(/Notes/)).toBeNull();
+});
+
+it('counts the bytes of a multi-backup ZIP from its first backup once it is copied', async () => {
+  const sourceDevice = await openBackupsAfterSaving([MAPS, NOTES, CLOCK]);
+  await pressButton('More options');
+  await pressButton(/^Share all backups/);
+  screen.unmount();
+  const device = await renderApp({ promptPolicy: 'CONFIRM' });
+  device.selectDocuments([getSharedFile(sourceDevice)]);
+  const copy = device.faults.holdCall({ name: 'readApkInfo' });
+  device.faults.holdCall({ name: 'extractZipEntry', argument: `${MAPS_STEM}.apk` });
+  await pressTestId('home-tile-backups');
+  await pressButton('Import');
+  await actAndSettle(copy.release);
+
+  expect(screen.getByText(/MB of /, { includeHiddenElements: true })).toHaveTextContent(
+    '10.0 MB of 30.0 MB',
+  );
 });
