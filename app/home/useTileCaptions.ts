@@ -12,11 +12,11 @@ const STATE_COUNT_KEYS = {
   OLDER_VERSION: 'home.backupsSaved',
   NOT_INSTALLED: 'home.backupsSaved',
   OUTDATED: 'home.backupsOutdated',
-  BASE_ONLY: 'home.backupsToCheck',
-  INCOMPATIBLE: 'home.backupsToCheck',
-  UNCHECKED: 'home.backupsToCheck',
-  DAMAGED: 'home.backupsToCheck',
-  UNREADABLE: 'home.backupsToCheck',
+  BASE_ONLY: 'home.backupsNeedAttention',
+  INCOMPATIBLE: 'home.backupsNeedAttention',
+  UNCHECKED: 'home.backupsNeedAttention',
+  DAMAGED: 'home.backupsNeedAttention',
+  UNREADABLE: 'home.backupsNeedAttention',
 } as const satisfies Record<BackupState, string>;
 
 /** The line below each Home tile's title. */

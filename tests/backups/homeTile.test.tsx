@@ -13,7 +13,7 @@ describe('the Backups tile', () => {
     const device = await createDeviceWithBackups([BANK, CHAT, OLD_GAME]);
     updateBank(device);
     await launchApp(device);
-    expect(getTile().getByText('1 saved · 1 outdated · 1 to check')).toBeOnTheScreen();
+    expect(getTile().getByText('1 saved · 1 outdated · 1 needs attention')).toBeOnTheScreen();
   });
 
   it('shows no count without storage access', async () => {
