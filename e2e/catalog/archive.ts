@@ -73,7 +73,7 @@ export const ARCHIVE_ENTRIES: CatalogEntry[] = [
     async runSteps(app) {
       await importDocuments(app, ['Voice Notes.apkm', 'Photo Lab.apks']);
       await app.pressText('common.done');
-      await app.longPressTestId(/^backup-row-/);
+      await app.longPressTestId(getBackupRowId('org.sample.photolab'));
       await app.pressLabel('selection.selectAll');
       await app.pressText('backups.actions.reinstall');
       await app.waitForText('prompt.importedRisk.batchMessage');

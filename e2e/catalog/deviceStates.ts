@@ -27,7 +27,7 @@ export async function saveApps(device: FakeDevice, packageNames: string[], saves
   await jobActions.backUpApps(packageNames);
 }
 
-function getBaseApkPath({ files }: FakeDevice, packageName: string): string {
+export function getBaseApkPath({ files }: FakeDevice, packageName: string): string {
   const path = files
     .listFiles()
     .find((name) => name.startsWith(packageName) && /\d\.apk$/.test(name));

@@ -1,5 +1,9 @@
 import type { CatalogEntry } from './catalogEntry';
-import { createPermissionChanges, createTypicalBackups } from './deviceStates';
+import {
+  createPermissionChanges,
+  createProblemBackups,
+  createTypicalBackups,
+} from './deviceStates';
 import { restartWithFailedScan, restartWithPendingScan, searchApps } from './steps';
 
 export const HOME_ENTRIES: CatalogEntry[] = [
@@ -8,6 +12,11 @@ export const HOME_ENTRIES: CatalogEntry[] = [
     prepareDevice: createTypicalBackups,
     isLong: true,
     runSteps: (app) => app.waitForTestId('home-risk-summary'),
+  },
+  {
+    name: 'home-backup-problems',
+    prepareDevice: createProblemBackups,
+    runSteps: (app) => app.waitForTestId('home-tile-backups'),
   },
   {
     name: 'home-loading',

@@ -1,5 +1,13 @@
 import type { CatalogEntry } from './catalogEntry';
-import { BANK, CHAT, createTypicalBackups, saveApps, SCANNER, SNAKE } from './deviceStates';
+import {
+  BANK,
+  CHAT,
+  createTypicalBackups,
+  getBaseApkPath,
+  saveApps,
+  SCANNER,
+  SNAKE,
+} from './deviceStates';
 import { openBackupSheet, pressBackupAction } from './steps';
 
 const BROWSER = 'com.android.browser';
@@ -74,6 +82,17 @@ export const RESTORE_ENTRIES: CatalogEntry[] = [
       await app.failCall({ name: 'installApk' }, 'INSTALL_CONFLICT');
       await pressBackupAction(app, SCANNER, 'backups.actions.reinstall');
       await app.waitForText('common.done');
+    },
+  },
+  {
+    name: 'restore-damaged-without-app',
+    async prepareDevice(device) {
+      await createTypicalBackups(device);
+      device.files.corruptFile(getBaseApkPath(device, SCANNER));
+    },
+    async runSteps(app) {
+      await pressBackupAction(app, SCANNER, 'backups.actions.reinstall');
+      await app.waitForText('backups.damagedWithoutApp');
     },
   },
   {

@@ -64,6 +64,14 @@ export const UNINSTALLER_ENTRIES: CatalogEntry[] = [
     runSteps: (app) => openUninstallConfirmation(app),
   },
   {
+    name: 'uninstall-confirmation-no-usage-access',
+    config: { hasUsageAccess: false },
+    async runSteps(app) {
+      await openUninstallConfirmation(app);
+      await app.waitForText('prompt.uninstall.freesOnlyData_other');
+    },
+  },
+  {
     name: 'uninstall-confirmation-many',
     async runSteps(app) {
       await app.pressTestId('home-tile-uninstaller');
