@@ -1,7 +1,7 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const hermesLintConfig = require('./scripts/hermesLintConfig');
-const expoConfig = require('eslint-config-expo/flat');
 
 // A directory may import from its own layer and from later layers.
 const LAYERS = [
