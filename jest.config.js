@@ -16,6 +16,8 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   // With a cold cache, the first render of a file also transpiles React Native.
   testTimeout: 180_000,
+  // Each test file loads React Native again, so one process would grow without bound.
+  workerIdleMemoryLimit: '2GB',
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
